@@ -1,0 +1,58 @@
+import type { User } from '@roadtally/domain/records/account';
+import { groupByEntity, isFileEntity, type PushResponse } from '@roadtally/domain/sync/protocol';
+import { eq, sql } from 'drizzle-orm';
+
+import type { AppContext } from '../../context';
+import type { Database } from '../../db/client';
+import { matchIds, selectRecords, upsertRows } from '../../db/record-queries';
+import { users } from '../../db/schema/accounts';
+import { createUnauthorizedError } from '../auth/sessions';
+import { enqueueFileRemovals, processFileRemovals } from '../media/file-removals';
+import { mergeRecords } from './merge';
+import { validateChanges } from './validate-change';
+
+/**
+ * Reserves `count` consecutive versions and returns the first. The row lock lasts until commit, so
+ * versions increase in commit order. Starting from the clock (in microseconds) keeps them above every
+ * phone's cursor after a restore from backup.
+ */
+async function reserveVersions(tx: Database, userId: string, count: number): Promise<number> {
+  const nowMicroseconds = sql`(extract(epoch from clock_timestamp()) * 1000000)::bigint`;
+  const [user] = await tx
+    .update(users)
+    .set({ syncVersion: sql`greatest(${users.syncVersion}, ${nowMicroseconds}) + ${count}` })
+    .where(eq(users.id, userId))
+    .returning({ syncVersion: users.syncVersion });
+  if (user === undefined) throw createUnauthorizedError();
+  return user.syncVersion - count + 1;
+}
+
+export async function pushChanges(context: AppContext, user: User, inputs: unknown[]): Promise<PushResponse> {
+  const { accepted, rejected } = validateChanges(inputs, user);
+  if (accepted.length === 0) return { rejected };
+  const deletedFileIds = accepted
+    .filter(({ entity, record }) => isFileEntity(entity) && record.deletedAt !== null)
+    .map(({ record }) => record.id);
+
+  await context.db.transaction(async (tx) => {
+    let nextVersion = await reserveVersions(tx, user.id, accepted.length);
+    for (const [entity, incomingRecords] of groupByEntity(accepted)) {
+      const ids = incomingRecords.map((record) => record.id);
+      const storedRecords = await selectRecords(tx, entity, user.id, matchIds(entity, ids));
+      const merged = mergeRecords(entity, storedRecords, incomingRecords);
+      rejected.push(...merged.rejected);
+
+      const rows = merged.recordsToWrite.map((record, index) => ({
+        ...record,
+        userId: user.id,
+        syncVersion: nextVersion + index,
+      }));
+      if (rows.length > 0) await upsertRows(tx, entity, rows);
+      nextVersion += rows.length;
+    }
+    if (deletedFileIds.length > 0) await enqueueFileRemovals(tx, user.id, deletedFileIds);
+  });
+
+  if (deletedFileIds.length > 0) await processFileRemovals(context, user.id);
+  return { rejected };
+}
