@@ -1,0 +1,44 @@
+import type { FieldsOf } from '@roadtally/domain/records/entities';
+import { FILE_ENTITIES, type FileEntity } from '@roadtally/domain/sync/protocol';
+
+import type { FileDirectory } from '@/device/files';
+
+import type { Database } from './database';
+import { listDeletedIds } from './records';
+import { uploads } from './schema/local';
+import type { Writer } from './writer';
+
+export const FILE_TYPES = {
+  attachment: { extension: 'jpg', mime: 'image/jpeg' },
+  report: { extension: 'pdf', mime: 'application/pdf' },
+} as const satisfies Record<FileEntity, object>;
+
+/** The name of a record's file in the account's directory. */
+export function getRecordFileName(entity: FileEntity, id: string): string {
+  return `${id}.${FILE_TYPES[entity].extension}`;
+}
+
+/** The file must already exist under `getRecordFileName(entity, id)`. */
+export async function enqueueUpload(writer: Writer, entity: FileEntity, id: string): Promise<void> {
+  await writer.tx.insert(uploads).values({ entity, id }).onConflictDoNothing();
+  writer.markChanged('upload');
+}
+
+/** Creates the attachment record for a photo in the account's directory, and queues its upload. */
+export async function createAttachment(
+  writer: Writer,
+  id: string,
+  fields: Omit<FieldsOf<'attachment'>, 'mime'>,
+): Promise<void> {
+  await writer.save('attachment', id, { ...fields, mime: FILE_TYPES.attachment.mime });
+  await enqueueUpload(writer, 'attachment', id);
+}
+
+/** Removes the local files of records that were deleted here or on another phone. */
+export async function removeDeletedRecordFiles(db: Database, directory: FileDirectory): Promise<void> {
+  const ids = (await directory.listFileNames()).map((fileName) => fileName.replace(/\.\w+$/, ''));
+  if (ids.length === 0) return;
+  for (const entity of FILE_ENTITIES) {
+    for (const id of await listDeletedIds(db, entity, ids)) await directory.removeFile(getRecordFileName(entity, id));
+  }
+}

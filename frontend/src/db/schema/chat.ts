@@ -1,0 +1,9 @@
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { recordColumns } from '../record-columns';
+
+export const chatMessages = sqliteTable('chat_messages', {
+  ...recordColumns,
+  role: text({ enum: ['user', 'assistant'] }).notNull(),
+  text: text().notNull(),
+});

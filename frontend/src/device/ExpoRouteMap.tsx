@@ -1,0 +1,5 @@
+import type { ComponentType } from 'react';
+
+import type { RouteMapProps } from './route-map';
+
+export const ExpoRouteMap: ComponentType<RouteMapProps> | null = null;

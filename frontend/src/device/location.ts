@@ -1,0 +1,3 @@
+export interface LocationTracker {
+  stopUpdates: () => Promise<void>;
+}

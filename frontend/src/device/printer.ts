@@ -1,0 +1,4 @@
+export interface Printer {
+  /** Returns the URI of a temporary PDF file. */
+  printToFile: (html: string) => Promise<string>;
+}

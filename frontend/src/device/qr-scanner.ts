@@ -1,0 +1,3 @@
+export interface QrScannerProps {
+  onScan: (text: string) => void;
+}
