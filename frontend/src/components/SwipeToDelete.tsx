@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { SPACING } from '@/theme/metrics';
+import { createStyles } from '@/theme/use-theme';
+
+import { Icon } from './Icon';
+
+const ACTIVATION_DISTANCE = 14;
+const DELETE_DISTANCE = 88;
+
+/** Calls `onDelete` after a left swipe. The row always springs back, so recycled rows hold no state. */
+export function SwipeToDelete({ onDelete, children }: { onDelete: () => void; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const offset = useSharedValue(0);
+  const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const pan = Gesture.Pan()
+    .activeOffsetX(-ACTIVATION_DISTANCE)
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onUpdate((event) => offset.set(Math.min(0, event.translationX)))
+    .onEnd((event, isCompleted) => {
+      if (isCompleted && event.translationX <= -DELETE_DISTANCE) scheduleOnRN(onDelete);
+      offset.set(withTiming(0));
+    });
+
+  return (
+    <View>
+      <View style={styles.background}>
+        <Icon name="trash-outline" size={22} color="onFill" />
+      </View>
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <Animated.View style={rowStyle}>{children}</Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  // The inset keeps red from bleeding through the row's antialiased corners.
+  background: {
+    position: 'absolute',
+    inset: 4,
+    borderRadius: 14,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: SPACING.xl,
+    backgroundColor: colors.dangerFill,
+  },
+}));

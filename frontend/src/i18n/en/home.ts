@@ -1,0 +1,16 @@
+export const home = {
+  greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  addIncome: 'Add income',
+  addExpense: 'Add expense',
+  scan: 'Scan',
+  emptyTitle: 'No records yet',
+  emptyMessage: 'Add what you earned or spent, scan a receipt, or start a shift. It all works without signal.',
+  emptyPeriodTitle: 'Nothing in this period',
+  emptyPeriodMessage: 'Use the arrows to see another period, or add a record below.',
+  chartTitle: { day: 'Net by time of day', week: 'Net by day', month: 'Net by day', year: 'Net by month' },
+  chartBest: 'Best: {{label}}, {{amount}}',
+  chartFrom: 'from {{time}}',
+  chartBar: '{{label}}: {{amount}}',
+  incomeByPlatform: 'Income by platform',
+  spendingByCategory: 'Spending by category',
+} as const;

@@ -1,0 +1,20 @@
+export const settings = {
+  menu: {
+    tools: 'Tools',
+    setup: 'Setup',
+    account: 'Account',
+    LimitsAndGoals: 'Limits & Goals',
+    Reports: 'Reports',
+    VerifyReport: 'Verify a report',
+    Assistant: 'Assistant',
+    Platforms: 'Platforms',
+    Categories: 'Categories',
+    Settings: 'Settings',
+    Subscription: 'Subscription',
+    ChangePassword: 'Password',
+    SyncStatus: 'Sync',
+    Export: 'Export',
+    About: 'About',
+    DeleteAccount: 'Delete account',
+  },
+} as const;
