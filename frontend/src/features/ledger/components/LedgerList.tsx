@@ -1,0 +1,75 @@
+import { parseCalendarDate } from '@roadtally/domain/time/dates';
+import { getPeriod } from '@roadtally/domain/time/periods';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListSegment } from '@/components/ListSegment';
+import { Row } from '@/components/Stack';
+import { SwipeToDelete } from '@/components/SwipeToDelete';
+import { Text } from '@/components/Text';
+import { VirtualList } from '@/components/VirtualList';
+import { useRejectedItems } from '@/features/sync-status';
+import { useToday } from '@/hooks/use-clock';
+import { useFormat } from '@/i18n/use-format';
+import { SPACING } from '@/theme/metrics';
+
+import type { LedgerItem } from '../data/ledger-page';
+import { useDeleteTransaction } from '../hooks/use-delete-transaction';
+import { TransactionRow } from './TransactionRow';
+
+function DayHeader({ day, netMinor, today }: { day: string; netMinor: number; today: Date }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Row
+      style={{ paddingTop: SPACING.lg, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.xs }}
+      testID="day-header"
+    >
+      <Text variant="label" role="heading" fill>
+        {format.formatPeriodName(getPeriod('day', parseCalendarDate(day)), today)}
+      </Text>
+      <Text variant="label" color="secondary">
+        {t('ledger.dayNet', { amount: format.formatMoney(netMinor) })}
+      </Text>
+    </Row>
+  );
+}
+
+interface LedgerListProps {
+  items: LedgerItem[];
+  resetKey: string;
+  header: ReactElement;
+  onEndReached: () => void;
+}
+
+export function LedgerList({ items, resetKey, header, onEndReached }: LedgerListProps): ReactNode {
+  const today = useToday();
+  const rejectedItems = useRejectedItems();
+  const { run: deleteTransaction } = useDeleteTransaction();
+
+  function renderItem({ item }: { item: LedgerItem }): ReactElement {
+    if (item.kind === 'day') return <DayHeader day={item.key} netMinor={item.netMinor} today={today} />;
+    return (
+      <ListSegment isFirst={item.isFirstOfDay} isLast={item.isLastOfDay}>
+        <SwipeToDelete onDelete={() => deleteTransaction(item.transaction)}>
+          <TransactionRow
+            transaction={item.transaction}
+            rejectionReason={rejectedItems.find(({ id }) => id === item.key)?.rejectionReason}
+          />
+        </SwipeToDelete>
+      </ListSegment>
+    );
+  }
+
+  return (
+    <VirtualList
+      resetKey={resetKey}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.kind}
+      ListHeaderComponent={header}
+      onEndReached={onEndReached}
+    />
+  );
+}

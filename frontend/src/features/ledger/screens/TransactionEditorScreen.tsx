@@ -1,0 +1,118 @@
+import type { Transaction } from '@roadtally/domain/records/ledger';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { QueryScreen } from '@/components/QueryScreen';
+import { Screen } from '@/components/Screen';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { showToast } from '@/components/ToastHost';
+import { findRecord } from '@/db/records';
+import { saveTransaction } from '@/db/transactions';
+import { PhotoField, writeWithPhoto } from '@/features/photos';
+import { FormField } from '@/forms/FormField';
+import { useEditorForm, useRecordId } from '@/forms/use-editor-form';
+import { useCatalog } from '@/hooks/use-catalog';
+import { useInitialData } from '@/hooks/use-store-query';
+import { useFormat } from '@/i18n/use-format';
+import type { ScreenProps } from '@/navigation/routes';
+import { useAccount } from '@/session/account';
+
+import { TransactionFields } from '../components/TransactionFields';
+import { getNewTransactionValues, rememberChoices } from '../data/transaction-defaults';
+import {
+  createTransactionFormSchema,
+  getTransactionFormValues,
+  type TransactionFormValues,
+} from '../data/transaction-form';
+import { useDeleteTransaction } from '../hooks/use-delete-transaction';
+
+interface TransactionEditorProps {
+  defaultValues: TransactionFormValues;
+  transaction?: Transaction;
+  isDatedByShift?: boolean;
+}
+
+function TransactionEditor({ defaultValues, transaction, isDatedByShift }: TransactionEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const account = useAccount();
+  const id = useRecordId(transaction?.id);
+
+  const { control, submit, isSubmitting, errorMessage, close } = useEditorForm({
+    schema: createTransactionFormSchema(format),
+    defaultValues,
+    onSubmit: async ({ photo, ...fields }, closeEditor) => {
+      await writeWithPhoto(
+        account,
+        photo,
+        fields.type === 'income' ? 'statement' : 'receipt',
+        async (writer, attachmentId) => {
+          await saveTransaction(writer, id, { ...fields, attachmentId });
+          if (transaction === undefined) await rememberChoices(writer, fields);
+        },
+      );
+      showToast(t(`ledger.editor.${fields.type}.saved`, { amount: format.formatMoney(fields.amountMinor) }));
+      closeEditor();
+    },
+  });
+  const deletion = useDeleteTransaction(close);
+  const [type, date] = useWatch({ control, name: ['type', 'date'] });
+  const typeOptions = (['income', 'expense'] as const).map((value) => ({ value, label: t(`terms.${value}`) }));
+  const dateHint = isDatedByShift && date === defaultValues.date ? t('ledger.editor.shiftDayHint') : undefined;
+
+  return (
+    <Screen
+      title={t(`ledger.editor.${type}.${transaction ? 'editTitle' : 'addTitle'}`)}
+      headerActions={
+        transaction && (
+          <IconButton
+            icon="trash-outline"
+            color="danger"
+            label={t('common.delete')}
+            onPress={() => deletion.run(transaction)}
+          />
+        )
+      }
+      error={errorMessage}
+      footer={<Button label={t('common.save')} isBusy={isSubmitting} onPress={submit} />}
+    >
+      <FormField control={control} name="type">
+        {(field) => <SegmentedControl {...field} label={t('ledger.type')} options={typeOptions} />}
+      </FormField>
+      <TransactionFields
+        control={control}
+        transactionId={id}
+        autoFocus={transaction === undefined}
+        messages={{ date: { hint: dateHint } }}
+      />
+      <FormField control={control} name="photo">
+        {(field) => <PhotoField {...field} />}
+      </FormField>
+    </Screen>
+  );
+}
+
+export function TransactionEditorScreen({ route: { params } }: ScreenProps<'TransactionEditor'>): ReactNode {
+  const format = useFormat();
+  const catalog = useCatalog();
+  const editorProps = useInitialData(async (db): Promise<TransactionEditorProps | null> => {
+    if ('transactionId' in params) {
+      const transaction = await findRecord(db, 'transaction', params.transactionId);
+      return transaction && { transaction, defaultValues: getTransactionFormValues(transaction, format) };
+    }
+    const shift = await findRecord(db, 'shift', params.shiftId);
+    return {
+      defaultValues: await getNewTransactionValues(db, catalog, params),
+      isDatedByShift: params.type === 'income' && shift?.status === 'closed',
+    };
+  });
+
+  return (
+    <QueryScreen title="" query={editorProps}>
+      {(props) => <TransactionEditor {...props} />}
+    </QueryScreen>
+  );
+}

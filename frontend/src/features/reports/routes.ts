@@ -1,0 +1,10 @@
+export {};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Reports: undefined;
+      VerifyReport: undefined;
+    }
+  }
+}

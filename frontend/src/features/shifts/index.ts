@@ -1,0 +1,20 @@
+import './routes';
+
+import type { ScreenMap } from '@/navigation/routes';
+
+import { EndShiftScreen } from './screens/EndShiftScreen';
+import { ShiftDetailScreen } from './screens/ShiftDetailScreen';
+import { ShiftEditorScreen } from './screens/ShiftEditorScreen';
+import { ShiftSummaryScreen } from './screens/ShiftSummaryScreen';
+import { StartShiftScreen } from './screens/StartShiftScreen';
+
+export { OpenShiftCards } from './components/OpenShiftCards';
+export { ShiftsScreen } from './screens/ShiftsScreen';
+
+export const shiftScreens = {
+  StartShift: StartShiftScreen,
+  EndShift: EndShiftScreen,
+  ShiftSummary: ShiftSummaryScreen,
+  ShiftDetail: ShiftDetailScreen,
+  ShiftEditor: ShiftEditorScreen,
+} satisfies ScreenMap;

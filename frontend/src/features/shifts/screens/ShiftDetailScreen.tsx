@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import { computeTotals } from '@roadtally/domain/totals/totals';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { ListCard } from '@/components/Card';
+import { requestConfirmation } from '@/components/ConfirmationHost';
+import { IconButton } from '@/components/IconButton';
+import { QueryScreen } from '@/components/QueryScreen';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { showToast } from '@/components/ToastHost';
+import { TotalsCard } from '@/components/TotalsCard';
+import { TransactionRow } from '@/features/ledger';
+import { useAction } from '@/hooks/use-action';
+import { useNow } from '@/hooks/use-clock';
+import { useFormat } from '@/i18n/use-format';
+import type { ScreenProps } from '@/navigation/routes';
+import { useAccount } from '@/session/account';
+
+import { OpenShiftActions } from '../components/OpenShiftActions';
+import { ELAPSED_TIME_REFRESH_MS } from '../components/OpenShiftCards';
+import { ShiftFactsCard } from '../components/ShiftFactsCard';
+import type { ShiftDetails } from '../data/shift-queries';
+import { deleteShift } from '../data/shift-writes';
+import { useShiftDetails } from '../hooks/use-shift-details';
+
+function ShiftDetail({ shift, sums, transactions }: ShiftDetails): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { store } = useAccount();
+  const now = useNow(ELAPSED_TIME_REFRESH_MS);
+  const shiftId = shift.id;
+  const isOpen = shift.status === 'open';
+
+  const deletion = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('shifts.detail.deleteTitle'),
+      message: t('shifts.detail.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await store.write((writer) => deleteShift(writer, shiftId));
+    showToast(t('shifts.detail.deleted'));
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      title={isOpen ? t('shifts.openTitle') : format.formatDate(shift.startAt, 'weekdayAndDay')}
+      headerActions={
+        <>
+          <IconButton
+            icon="create-outline"
+            color="accent"
+            label={t('shifts.edit')}
+            onPress={() => navigation.navigate('ShiftEditor', { shiftId })}
+          />
+          <IconButton icon="trash-outline" color="danger" label={t('shifts.detail.delete')} onPress={deletion.run} />
+        </>
+      }
+      footer={
+        isOpen ? (
+          <OpenShiftActions shiftId={shiftId} />
+        ) : (
+          <Button
+            icon="add-circle-outline"
+            label={t('shifts.detail.addTip')}
+            onPress={() => navigation.navigate('TransactionEditor', { type: 'income', shiftId })}
+          />
+        )
+      }
+    >
+      <TotalsCard totals={computeTotals(sums, [shift], now)} />
+      <ShiftFactsCard shift={shift} />
+      <Section title={t('shifts.detail.records')}>
+        {transactions.length === 0 ? (
+          <Text color="secondary">{t('shifts.detail.noRecords')}</Text>
+        ) : (
+          <ListCard>
+            {transactions.map((transaction) => (
+              <TransactionRow key={transaction.id} transaction={transaction} />
+            ))}
+          </ListCard>
+        )}
+      </Section>
+    </Screen>
+  );
+}
+
+export function ShiftDetailScreen({ route }: ScreenProps<'ShiftDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const details = useShiftDetails(route.params.shiftId);
+  return (
+    <QueryScreen title={t('terms.shift')} query={details}>
+      {(data) => <ShiftDetail {...data} />}
+    </QueryScreen>
+  );
+}

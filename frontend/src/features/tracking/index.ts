@@ -1,0 +1,9 @@
+import type { Services } from '@/session/services';
+
+export function TrackingRunner(): null {
+  return null;
+}
+
+export function registerTrackingTask(_services: Services): null {
+  return null;
+}

@@ -1,0 +1,10 @@
+export {};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      VehicleDetail: { vehicleId: string };
+      DocumentDetail: { documentId: string };
+    }
+  }
+}
