@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+
+import { createPreviewApp } from './preview/create-preview-app';
+
+registerRootComponent(createPreviewApp());

@@ -1,0 +1,3 @@
+export function DriveSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BrowserQrScanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { Device } from '@/device/device';
+
+export const BrowserRouteMap: Device['RouteMap'] = null;

@@ -1,0 +1,3 @@
+import type { LocationTracker } from '@/device/location';
+
+export const browserLocation: LocationTracker = { stopUpdates: async () => undefined };
