@@ -1,31 +1,12 @@
 import type { User } from '@roadtally/domain/records/account';
 import { groupByEntity, isFileEntity, type PushResponse } from '@roadtally/domain/sync/protocol';
-import { eq, sql } from 'drizzle-orm';
 
 import type { AppContext } from '../../context';
-import type { Database } from '../../db/client';
 import { matchIds, selectRecords, upsertRows } from '../../db/record-queries';
-import { users } from '../../db/schema/accounts';
-import { createUnauthorizedError } from '../auth/sessions';
 import { enqueueFileRemovals, processFileRemovals } from '../media/file-removals';
 import { mergeRecords } from './merge';
+import { reserveVersions } from './server-writes';
 import { validateChanges } from './validate-change';
-
-/**
- * Reserves `count` consecutive versions and returns the first. The row lock lasts until commit, so
- * versions increase in commit order. Starting from the clock (in microseconds) keeps them above every
- * phone's cursor after a restore from backup.
- */
-async function reserveVersions(tx: Database, userId: string, count: number): Promise<number> {
-  const nowMicroseconds = sql`(extract(epoch from clock_timestamp()) * 1000000)::bigint`;
-  const [user] = await tx
-    .update(users)
-    .set({ syncVersion: sql`greatest(${users.syncVersion}, ${nowMicroseconds}) + ${count}` })
-    .where(eq(users.id, userId))
-    .returning({ syncVersion: users.syncVersion });
-  if (user === undefined) throw createUnauthorizedError();
-  return user.syncVersion - count + 1;
-}
 
 export async function pushChanges(context: AppContext, user: User, inputs: unknown[]): Promise<PushResponse> {
   const { accepted, rejected } = validateChanges(inputs, user);
