@@ -1,8 +1,9 @@
 import { type Entity, type FieldsOf, parseRecord, type RecordOf } from '@roadtally/domain/records/entities';
 import { compareRecords, getNextUpdatedAt } from '@roadtally/domain/sync/versions';
+import { type SQL, sql } from 'drizzle-orm';
 
 import type { Database, Topic } from './database';
-import { findRecord, listRecordsWithTombstones, putRecords } from './records';
+import { findRecord, listRecords, listRecordsWithTombstones, putRecords } from './records';
 import { outbox } from './schema/local';
 
 export class RecordDeletedError extends Error {
@@ -38,10 +39,9 @@ export class Writer {
     if (previous?.deletedAt) throw new RecordDeletedError(entity, id);
     if (previous) return this.writeNextVersion(entity, previous, fields);
     const timestamp = this.now.toISOString();
-    return this.writeVersion(
-      entity,
-      parseRecord(entity, { ...fields, id, createdAt: timestamp, updatedAt: timestamp }),
-    );
+    const record = parseRecord(entity, { ...fields, id, createdAt: timestamp, updatedAt: timestamp });
+    await this.writeVersions(entity, [record]);
+    return record;
   }
 
   async update<Name extends Entity>(
@@ -54,6 +54,16 @@ export class Writer {
     return this.writeNextVersion(entity, previous, fields);
   }
 
+  /** Updates every live record that matches `condition`, with a constant number of statements. */
+  async updateWhere<Name extends Entity>(entity: Name, condition: SQL, fields: Partial<FieldsOf<Name>>): Promise<void> {
+    const changedRecords: RecordOf<Name>[] = [];
+    for (const previous of await listRecords(this.tx, entity, condition)) {
+      const next = await this.prepareNextVersion(entity, previous, fields);
+      if (next !== previous) changedRecords.push(next);
+    }
+    if (changedRecords.length > 0) await this.writeVersions(entity, changedRecords);
+  }
+
   /** Writes a tombstone, and deletes the record's attachment. Does nothing when already deleted. */
   async delete(entity: Entity, id: string): Promise<void> {
     const previous = await findRecord(this.tx, entity, id);
@@ -64,11 +74,12 @@ export class Writer {
   async insertIfAbsent<Name extends Entity>(entity: Name, record: RecordOf<Name>): Promise<boolean> {
     const existingRecords = await listRecordsWithTombstones(this.tx, entity, [record.id]);
     if (existingRecords.length > 0) return false;
-    await this.writeVersion(entity, parseRecord(entity, record));
+    await this.writeVersions(entity, [parseRecord(entity, record)]);
     return true;
   }
 
-  private async writeNextVersion<Name extends Entity>(
+  /** Returns `previous` itself when nothing changes, so that a no-op save cannot supersede another phone's edit. */
+  private async prepareNextVersion<Name extends Entity>(
     entity: Name,
     previous: RecordOf<Name>,
     fields: object,
@@ -76,25 +87,31 @@ export class Writer {
     const { id, createdAt, updatedAt } = previous;
     const definedFields = Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
     const next = parseRecord(entity, { ...previous, ...definedFields, id, createdAt, updatedAt });
-    // A save without changes must not supersede another phone's edit.
     if (compareRecords(next, previous) === 0) return previous;
 
     const previousAttachmentId = getAttachmentId(previous);
     if (previousAttachmentId !== null && previousAttachmentId !== getAttachmentId(next)) {
       await this.delete('attachment', previousAttachmentId);
     }
-    return this.writeVersion(entity, { ...next, updatedAt: getNextUpdatedAt(updatedAt, this.now) });
+    return { ...next, updatedAt: getNextUpdatedAt(updatedAt, this.now) };
   }
 
-  private async writeVersion<Name extends Entity>(entity: Name, record: RecordOf<Name>): Promise<RecordOf<Name>> {
-    const changedEntities = await putRecords(this.tx, entity, [record]);
-    const version = { updatedAt: record.updatedAt, rejectionReason: null };
-    await this.tx
-      .insert(outbox)
-      .values({ entity, id: record.id, ...version })
-      .onConflictDoUpdate({ target: [outbox.entity, outbox.id], set: version });
+  private async writeNextVersion<Name extends Entity>(
+    entity: Name,
+    previous: RecordOf<Name>,
+    fields: object,
+  ): Promise<RecordOf<Name>> {
+    const next = await this.prepareNextVersion(entity, previous, fields);
+    if (next !== previous) await this.writeVersions(entity, [next]);
+    return next;
+  }
+
+  private async writeVersions(entity: Entity, records: RecordOf<Entity>[]): Promise<void> {
+    const changedEntities = await putRecords(this.tx, entity, records);
+    const versions = JSON.stringify(records.map(({ id, updatedAt }) => [id, updatedAt]));
+    await this.tx.run(sql`insert or replace into ${outbox} (entity, id, updated_at)
+      select ${entity}, value ->> 0, value ->> 1 from json_each(${versions})`);
     this.markChanged('outbox', ...changedEntities);
     this.hasQueuedChanges = true;
-    return record;
   }
 }

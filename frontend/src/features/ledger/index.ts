@@ -5,7 +5,6 @@ import type { ScreenMap } from '@/navigation/routes';
 import { TransactionEditorScreen } from './screens/TransactionEditorScreen';
 
 export { TransactionFields } from './components/TransactionFields';
-export { TransactionRow } from './components/TransactionRow';
 export { getNewTransactionValues, rememberChoices } from './data/transaction-defaults';
 export {
   createTransactionFormSchema,

@@ -7,6 +7,7 @@ import { ListSegment } from '@/components/ListSegment';
 import { Row } from '@/components/Stack';
 import { SwipeToDelete } from '@/components/SwipeToDelete';
 import { Text } from '@/components/Text';
+import { TransactionRow } from '@/components/TransactionRow';
 import { VirtualList } from '@/components/VirtualList';
 import { useRejectedItems } from '@/features/sync-status';
 import { useToday } from '@/hooks/use-clock';
@@ -15,7 +16,6 @@ import { SPACING } from '@/theme/metrics';
 
 import type { LedgerItem } from '../data/ledger-page';
 import { useDeleteTransaction } from '../hooks/use-delete-transaction';
-import { TransactionRow } from './TransactionRow';
 
 function DayHeader({ day, netMinor, today }: { day: string; netMinor: number; today: Date }): ReactNode {
   const { t } = useTranslation();

@@ -13,7 +13,7 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/ToastHost';
 import { TotalsCard } from '@/components/TotalsCard';
-import { TransactionRow } from '@/features/ledger';
+import { TransactionRow } from '@/components/TransactionRow';
 import { useAction } from '@/hooks/use-action';
 import { useNow } from '@/hooks/use-clock';
 import { useFormat } from '@/i18n/use-format';

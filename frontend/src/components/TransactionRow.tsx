@@ -3,11 +3,12 @@ import type { Transaction } from '@roadtally/domain/records/ledger';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getCategoryIcon } from '@/components/catalog-options';
-import { IconTile, InitialTile } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useFormat } from '@/i18n/use-format';
+
+import { getCategoryIcon } from './catalog-options';
+import { IconTile, InitialTile } from './Icon';
+import { ListRow } from './ListRow';
 
 export function TransactionRow({
   transaction,
