@@ -6,7 +6,11 @@ import packageJson from './package.json' with { type: 'json' };
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: { main: 'src/main.ts', 'set-pro': 'src/commands/set-pro.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    'reader-process': 'src/extraction/reader-process.ts',
+    'set-pro': 'src/commands/set-pro.ts',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

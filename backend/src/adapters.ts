@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 
 import type { Config } from './config';
 import type { Adapters } from './context';
+import { createChildProcessReader } from './extraction/child-process-reader';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './services/mailer';
 import { createDiskMediaStore } from './services/media/media-store';
@@ -11,5 +12,6 @@ export function createAdapters(config: Config, logger: Logger = createLogger()):
     logger,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     mediaStore: createDiskMediaStore(config.MEDIA_DIR),
+    photoReader: createChildProcessReader(logger),
   };
 }

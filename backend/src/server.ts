@@ -50,6 +50,7 @@ export async function startServer(
     context,
     close: async () => {
       await drainConnections(httpServer);
+      await adapters.photoReader.close();
       await stopCleanup();
       await pool.end();
     },
