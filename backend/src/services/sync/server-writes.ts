@@ -23,11 +23,11 @@ export async function reserveVersions(tx: Database, userId: string, count: numbe
 }
 
 /** Stores records that the server creates, so that phones pull them. `tx` must be a transaction. */
-export async function appendServerRecords<Name extends Entity>(
+export async function appendServerRecords(
   tx: Database,
   userId: string,
-  entity: Name,
-  records: RecordOf<Name>[],
+  entity: Entity,
+  records: RecordOf<Entity>[],
 ): Promise<void> {
   const firstVersion = await reserveVersions(tx, userId, records.length);
   await upsertRows(
