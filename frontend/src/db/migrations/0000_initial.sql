@@ -151,9 +151,11 @@ CREATE TABLE `scan_drafts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,
 	`status` text NOT NULL,
+	`failure` text,
 	`captured_at` text NOT NULL,
 	`last_odometer` real,
-	`fields` text
+	`fields` text,
+	`edits` text
 );
 --> statement-breakpoint
 CREATE TABLE `shift_routes` (
