@@ -1,10 +1,19 @@
 import { z } from 'zod';
 
-import { baseRecordSchema, createTextSchema } from './fields';
+import { baseRecordSchema, createTextSchema, makeOptional } from './fields';
+
+export const MAX_QUESTION_LENGTH = 500;
+export const DAILY_QUESTION_LIMIT = 30;
+export const REPLY_KINDS = ['answer', 'refusal', 'unknown', 'limit'] as const;
+
+export const assistantReplySchema = z.object({ kind: z.enum(REPLY_KINDS), answer: z.string() });
 
 export const chatMessageSchema = baseRecordSchema.extend({
   role: z.enum(['user', 'assistant']),
   text: createTextSchema(1, 20_000),
+  /** Null when `role` is 'user'. */
+  kind: makeOptional(z.enum(REPLY_KINDS)),
 });
 
+export type AssistantReply = z.infer<typeof assistantReplySchema>;
 export type ChatMessage = z.infer<typeof chatMessageSchema>;

@@ -1,3 +1,4 @@
+import { REPLY_KINDS } from '@roadtally/domain/records/chat';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { recordColumns } from '../record-columns';
@@ -6,4 +7,5 @@ export const chatMessages = sqliteTable('chat_messages', {
   ...recordColumns,
   role: text({ enum: ['user', 'assistant'] }).notNull(),
   text: text().notNull(),
+  kind: text({ enum: REPLY_KINDS }),
 });
