@@ -40,6 +40,7 @@ CREATE TABLE "chat_messages" (
 	"deleted_at" timestamp(3) with time zone,
 	"role" text NOT NULL,
 	"text" text NOT NULL,
+	"kind" text,
 	CONSTRAINT "chat_messages_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
@@ -310,6 +311,7 @@ ALTER TABLE "maintenance_records" ADD CONSTRAINT "maintenance_records_user_id_us
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "chat_messages_user_id_sync_version_index" ON "chat_messages" USING btree ("user_id","sync_version");--> statement-breakpoint
+CREATE INDEX "chat_messages_user_id_created_at_index" ON "chat_messages" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "attachments_user_id_sync_version_index" ON "attachments" USING btree ("user_id","sync_version");--> statement-breakpoint
 CREATE INDEX "categories_user_id_sync_version_index" ON "categories" USING btree ("user_id","sync_version");--> statement-breakpoint
 CREATE INDEX "platforms_user_id_sync_version_index" ON "platforms" USING btree ("user_id","sync_version");--> statement-breakpoint

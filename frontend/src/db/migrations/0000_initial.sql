@@ -4,7 +4,8 @@ CREATE TABLE `chat_messages` (
 	`updated_at` text NOT NULL,
 	`deleted_at` text,
 	`role` text NOT NULL,
-	`text` text NOT NULL
+	`text` text NOT NULL,
+	`kind` text
 );
 --> statement-breakpoint
 CREATE TABLE `attachments` (
