@@ -14,6 +14,8 @@ import type { Writer } from '@/db/writer';
 export const pullCursor = defineLocalValue<string | null>('pullCursor', null);
 /** False until this phone has pulled the account's whole history once. */
 export const hasCompletedFirstPull = defineLocalValue('hasCompletedFirstPull', false);
+/** True between the pages of a pull, when related records may still be missing. */
+export const hasPendingPages = defineLocalValue('hasPendingPages', false);
 
 interface PullOptions {
   signal?: AbortSignal;
@@ -52,6 +54,7 @@ async function applyRemoteRecords(writer: Writer, entity: Entity, remoteRecords:
 async function applyPage(writer: Writer, page: PullResponse): Promise<void> {
   for (const [entity, records] of groupByEntity(page.changes)) await applyRemoteRecords(writer, entity, records);
   await pullCursor.write(writer, page.cursor);
+  if (page.hasMore !== (await hasPendingPages.read(writer.tx))) await hasPendingPages.write(writer, page.hasMore);
   if (!page.hasMore && !(await hasCompletedFirstPull.read(writer.tx))) await hasCompletedFirstPull.write(writer, true);
 }
 
