@@ -17,7 +17,7 @@ export interface MoneyContext {
 }
 
 const MAX_INPUT_LENGTH = 64;
-const CURRENCY_SYMBOLS = '[a-z]{0,3}[$£¥฿৳₠-₿]|(?:kr|rp|rs|rm|fr|ft|ksh|zł|kč|lei|r|s/)\\.?|[円元원]';
+const CURRENCY_SYMBOLS = '[a-z]{0,3}[$£¥฿৳₠-₿](?:us|ca|au)?|(?:kr|rp|rs|rm|fr|ft|ksh|zł|kč|lei|r|s/)\\.?|[円元원]';
 
 function removeCurrencySymbol(text: string, currency: string): string {
   const symbol = `(?:${currency}|${CURRENCY_SYMBOLS})`;

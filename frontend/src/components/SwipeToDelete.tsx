@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -12,18 +12,26 @@ import { Icon } from './Icon';
 const ACTIVATION_DISTANCE = 14;
 const DELETE_DISTANCE = 88;
 
+interface SwipeToDeleteProps {
+  onDelete: () => void;
+  /** The row must ignore presses while `isSwiping`, so that releasing a swipe does not open it. */
+  children: (isSwiping: boolean) => ReactNode;
+}
+
 /** Calls `onDelete` after a left swipe. The row always springs back, so recycled rows hold no state. */
-export function SwipeToDelete({ onDelete, children }: { onDelete: () => void; children: ReactNode }): ReactNode {
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactNode {
   const styles = useStyles();
+  const [isSwiping, setIsSwiping] = useState(false);
   const offset = useSharedValue(0);
   const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const pan = Gesture.Pan()
     .activeOffsetX(-ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(setIsSwiping, true))
     .onUpdate((event) => offset.set(Math.min(0, event.translationX)))
     .onEnd((event, isCompleted) => {
       if (isCompleted && event.translationX <= -DELETE_DISTANCE) scheduleOnRN(onDelete);
-      offset.set(withTiming(0));
+      offset.set(withTiming(0, {}, () => scheduleOnRN(setIsSwiping, false)));
     });
 
   return (
@@ -32,7 +40,7 @@ export function SwipeToDelete({ onDelete, children }: { onDelete: () => void; ch
         <Icon name="trash-outline" size={22} color="onFill" />
       </View>
       <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={rowStyle}>{children}</Animated.View>
+        <Animated.View style={rowStyle}>{children(isSwiping)}</Animated.View>
       </GestureDetector>
     </View>
   );

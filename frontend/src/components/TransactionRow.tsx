@@ -10,13 +10,20 @@ import { getCategoryIcon } from './catalog-options';
 import { IconTile, InitialTile } from './Icon';
 import { ListRow } from './ListRow';
 
+interface TransactionRowProps {
+  transaction: Transaction;
+  rejectionReason?: string | null;
+  isDisabled?: boolean;
+  /** For lists that are not grouped by day. */
+  showsDate?: boolean;
+}
+
 export function TransactionRow({
   transaction,
   rejectionReason,
-}: {
-  transaction: Transaction;
-  rejectionReason?: string | null;
-}): ReactNode {
+  isDisabled,
+  showsDate,
+}: TransactionRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -24,7 +31,11 @@ export function TransactionRow({
   const { id, type, amountMinor, date, note, attachmentId } = transaction;
   const platform = platformsById[transaction.platformId ?? ''];
   const category = categoriesById[transaction.categoryId ?? ''];
-  const details = [format.formatDate(date, 'time'), attachmentId && t('ledger.hasPhoto'), note]
+  const details = [
+    format.formatDate(date, showsDate ? 'weekdayAndDay' : 'time'),
+    attachmentId && t('ledger.hasPhoto'),
+    note,
+  ]
     .filter(Boolean)
     .join(' · ');
 
@@ -32,7 +43,7 @@ export function TransactionRow({
     subtitle: rejectionReason ? t('ledger.rejected', { reason: rejectionReason }) : details,
     subtitleColor: rejectionReason ? ('danger' as const) : undefined,
     lineCount: 1,
-    onPress: () => navigation.navigate('TransactionEditor', { transactionId: id }),
+    onPress: () => !isDisabled && navigation.navigate('TransactionEditor', { transactionId: id }),
     testID: 'transaction-row',
   };
 

@@ -65,6 +65,21 @@ export class Phone {
     return this.getField(name).fill(text);
   }
 
+  async signIn({ email, password }: { email: string; password: string }) {
+    await this.fillField('Email', email);
+    await this.fillField('Password', password);
+    await this.tapButton('Sign in');
+  }
+
+  /** Adds a transaction from Home. `optionName` picks a platform or category other than the preselected one. */
+  async addTransaction(type: 'income' | 'expense', amount: string, optionName?: string) {
+    await this.tapButton(`Add ${type}`);
+    await this.fillField('Amount', amount);
+    if (optionName !== undefined) await this.tapOption(optionName);
+    await this.tapButton('Save');
+    await this.waitUntilHomeShown();
+  }
+
   /** `value` is YYYY-MM-DD or YYYY-MM-DDTHH:mm, in local time. */
   async pickDate(label: string, value: string) {
     await this.tapButton(new RegExp(`^${label}: `));

@@ -52,10 +52,13 @@ export function LedgerList({ items, resetKey, header, onEndReached }: LedgerList
     return (
       <ListSegment isFirst={item.isFirstOfDay} isLast={item.isLastOfDay}>
         <SwipeToDelete onDelete={() => deleteTransaction(item.transaction)}>
-          <TransactionRow
-            transaction={item.transaction}
-            rejectionReason={rejectedItems.find(({ id }) => id === item.key)?.rejectionReason}
-          />
+          {(isSwiping) => (
+            <TransactionRow
+              transaction={item.transaction}
+              rejectionReason={rejectedItems.find(({ id }) => id === item.key)?.rejectionReason}
+              isDisabled={isSwiping}
+            />
+          )}
         </SwipeToDelete>
       </ListSegment>
     );
