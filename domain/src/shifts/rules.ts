@@ -1,7 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { isSameDay } from 'date-fns/isSameDay';
 
-import { roundDistance } from '../distance/units';
+import { convertFromMeters, roundDistance } from '../distance/units';
+import type { DistanceUnit } from '../records/fields';
 import type { Shift } from '../records/shifts';
 
 export const LONG_SHIFT_HOURS = 16;
@@ -29,8 +30,19 @@ export function isLongShift({ startAt, endAt }: ShiftTimes, now: Date): boolean 
   return endTime - Date.parse(startAt) > LONG_SHIFT_HOURS * millisecondsInHour;
 }
 
+/** Now, unless the start lies ahead because the shift was opened on a phone whose clock is fast. */
+export function getDefaultShiftEnd({ startAt }: Pick<Shift, 'startAt'>, now: Date): Date {
+  return new Date(Math.max(now.getTime(), Date.parse(startAt)));
+}
+
 /** Income for a closed shift is dated on its starting day, so a night's money and hours stay together. */
 export function getShiftIncomeDate({ startAt, endAt }: ShiftTimes, now: Date): string {
   if (endAt === null) return now.toISOString();
   return isSameDay(startAt, endAt) ? endAt : startAt;
+}
+
+/** The reading at which `distanceM` of travel began, so that a switch from GPS keeps the recorded distance. */
+export function deriveStartReading(currentReading: number, distanceM: number, unit: DistanceUnit): number {
+  const distanceInTenths = Math.round(convertFromMeters(distanceM, unit) * 10);
+  return Math.max(0, roundDistance(currentReading - distanceInTenths / 10));
 }
