@@ -1,1 +1,31 @@
-export const subscription = {} as const;
+export const subscription = {
+  title: 'Subscription',
+  yourPlan: 'Your plan',
+  freePlan: 'Free',
+  proPlan: 'Pro',
+  status: {
+    free: 'You have everything except GPS shifts.',
+    active: 'Pro is active, with no end date.',
+    activeUntil: 'Pro is active until {{date}}.',
+    expired: 'Pro ended on {{date}}. You have everything except GPS shifts.',
+  },
+  included: 'Included in Pro',
+  proAdds: 'Pro adds',
+  afterPro:
+    'If Pro ends, an open GPS shift keeps recording, and your past routes stay. You manage or cancel a purchase in your app store.',
+  upgradeTitle: 'GPS shifts come with Pro',
+  upgradeMessage: 'Odometer shifts and everything else stay free.',
+  benefits: {
+    distance: { title: 'Automatic distance', message: 'No odometer readings to type.' },
+    background: { title: 'Works in the background', message: 'Lock the screen or use your gig apps.' },
+    route: { title: 'A map of every shift', message: 'The route is saved with the shift.' },
+  },
+  purchase: 'Upgrade to Pro',
+  restore: 'Restore purchase',
+  refresh: 'Refresh status',
+  activeToast: 'Pro is active',
+  unavailable: 'Purchases are not available in this build.',
+  notPurchased: "The purchase wasn't completed, so your plan is unchanged.",
+  notFound: 'No active Pro purchase was found. Check that your app store is signed in to the account that bought it.',
+  storeFailed: "Your app store couldn't complete this. Try again in a moment.",
+} as const;
