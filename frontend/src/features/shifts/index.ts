@@ -7,6 +7,7 @@ import { ShiftDetailScreen } from './screens/ShiftDetailScreen';
 import { ShiftEditorScreen } from './screens/ShiftEditorScreen';
 import { ShiftSummaryScreen } from './screens/ShiftSummaryScreen';
 import { StartShiftScreen } from './screens/StartShiftScreen';
+import { SwitchToOdometerScreen } from './screens/SwitchToOdometerScreen';
 
 export { OpenShiftCards } from './components/OpenShiftCards';
 export { ShiftsScreen } from './screens/ShiftsScreen';
@@ -14,6 +15,7 @@ export { ShiftsScreen } from './screens/ShiftsScreen';
 export const shiftScreens = {
   StartShift: StartShiftScreen,
   EndShift: EndShiftScreen,
+  SwitchToOdometer: SwitchToOdometerScreen,
   ShiftSummary: ShiftSummaryScreen,
   ShiftDetail: ShiftDetailScreen,
   ShiftEditor: ShiftEditorScreen,

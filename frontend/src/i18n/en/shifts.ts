@@ -14,6 +14,8 @@ export const shifts = {
   distance: 'Distance',
   distanceHint: "Optional. Leave it empty if you don't know.",
   distanceInsteadHint: 'For a shift without odometer readings.',
+  distanceOverGpsHint: 'Only if GPS missed part of the shift. What you type replaces its distance.',
+  gpsDistance: 'Recorded by GPS',
   startedAt: 'Started',
   endedAt: 'Ended',
   lastReadingHint: 'Last reading: {{reading}}. Change it if you have driven since.',
@@ -33,6 +35,20 @@ export const shifts = {
   viewShift: 'View shift',
   severalOpenTitle: 'More than one shift is open',
   severalOpenMessage: 'They were started on different phones. Open one to end or delete it.',
+  mode: {
+    label: 'Measure distance by',
+    odometer: 'Odometer',
+    gps: 'GPS',
+    gpsWithPro: 'GPS (Pro)',
+    gpsHint: 'Your distance and route are recorded until you end the shift, even with the screen locked.',
+  },
+  switch: {
+    title: 'Switch to odometer',
+    reading: 'Odometer now',
+    hint: 'No odometer? Go back, and type a distance when you end the shift.',
+    kept: 'The {{distance}} recorded by GPS so far will stay in this shift.',
+    confirm: 'Stop GPS and switch',
+  },
   long: {
     title: 'Still on this shift?',
     message: 'It has been open for more than {{hours}} hours.',
@@ -50,6 +66,7 @@ export const shifts = {
     message: "The shift's distance will stay unknown until you add one.",
     confirm: 'Save without it',
   },
+  confirmSeveralTitle: 'Check this shift',
   confirmCorrect: "Yes, that's right",
   confirmFix: 'Go back and fix it',
   summary: {
@@ -66,6 +83,8 @@ export const shifts = {
     deleteTitle: 'Delete this shift?',
     deleteMessage:
       "Its hours and distance will be removed. Its income and expenses stay in your Ledger. This can't be undone.",
+    deleteRouteMessage:
+      "Its hours, distance and route will be removed. Its income and expenses stay in your Ledger. This can't be undone.",
     deleted: 'Shift deleted',
   },
 } as const;

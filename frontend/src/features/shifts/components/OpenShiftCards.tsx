@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Shift } from '@roadtally/domain/records/shifts';
-import { isLongShift, LONG_SHIFT_HOURS } from '@roadtally/domain/shifts/rules';
 import { sumDurationMs } from '@roadtally/domain/totals/shift-measures';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactNode } from 'react';
@@ -14,12 +13,14 @@ import { Icon } from '@/components/Icon';
 import { MoneySumsRow } from '@/components/MoneySumsRow';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { LiveDistance } from '@/features/tracking';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useNow } from '@/hooks/use-clock';
 import { useOpenShifts } from '@/hooks/use-open-shifts';
 import { useFormat } from '@/i18n/use-format';
 
 import { useShiftDetails } from '../hooks/use-shift-details';
+import { OpenShiftNotices } from './OpenShiftNotices';
 
 export const ELAPSED_TIME_REFRESH_MS = 5000;
 
@@ -36,17 +37,7 @@ function OpenShiftCard({ shift }: { shift: Shift }): ReactNode {
 
   return (
     <>
-      {isLongShift(shift, now) && (
-        <Banner
-          tone="warning"
-          icon="time-outline"
-          title={t('shifts.long.title')}
-          message={t('shifts.long.message', { hours: String(LONG_SHIFT_HOURS) })}
-          actions={[
-            { label: t('shifts.long.question'), onPress: () => navigation.navigate('EndShift', { shiftId: shift.id }) },
-          ]}
-        />
-      )}
+      <OpenShiftNotices shift={shift} now={now} />
       <Card onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })} testID="open-shift">
         <Stack gap="xs">
           <Row gap="sm">
@@ -60,6 +51,7 @@ function OpenShiftCard({ shift }: { shift: Shift }): ReactNode {
             {[since, formatPlatformNames(catalog, shift.platformIds)].filter(Boolean).join(' · ')}
           </Text>
         </Stack>
+        {shift.mode === 'gps' && <LiveDistance shift={shift} />}
         <MoneySumsRow sums={details.data?.sums} />
       </Card>
     </>

@@ -10,7 +10,7 @@ import { useFormat } from '@/i18n/use-format';
 
 export function ShiftFactsCard({ shift }: { shift: Shift }): ReactNode {
   const { t } = useTranslation();
-  const { formatDateTime, formatReading } = useFormat();
+  const { formatDateTime, formatDistance, formatReading } = useFormat();
   const catalog = useCatalog();
   const vehicle = catalog.vehicles.find(({ id }) => id === shift.vehicleId);
   const hasReadings = shift.startOdometer !== null;
@@ -24,6 +24,7 @@ export function ShiftFactsCard({ shift }: { shift: Shift }): ReactNode {
       {hasReadings && shift.status === 'closed' && (
         <DetailRow label={t('shifts.endReading')} value={formatReading(shift.endOdometer, shift.odometerUnit)} />
       )}
+      {shift.pointCount > 0 && <DetailRow label={t('shifts.gpsDistance')} value={formatDistance(shift.gpsDistanceM)} />}
       <DetailRow
         label={t('terms.platforms')}
         value={formatPlatformNames(catalog, shift.platformIds) || t('common.none')}

@@ -67,3 +67,8 @@ export async function getUsualShiftSetup(
     vehicleId: (await getUsualVehicle(db, catalog.vehicles, now))?.id ?? null,
   };
 }
+
+export async function getUsualShiftMode(db: Database, now: Date): Promise<Shift['mode']> {
+  const [latestShift] = await listShiftsBefore(db, now.toISOString(), 1);
+  return latestShift?.mode ?? 'odometer';
+}

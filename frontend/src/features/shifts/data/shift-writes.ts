@@ -1,9 +1,16 @@
 import type { FieldsOf } from '@roadtally/domain/records/entities';
 import type { Shift } from '@roadtally/domain/records/shifts';
-import { getShiftIncomeDate, type ShiftReadings } from '@roadtally/domain/shifts/rules';
+import {
+  deriveStartReading,
+  getDefaultShiftEnd,
+  getShiftIncomeDate,
+  type ShiftReadings,
+} from '@roadtally/domain/shifts/rules';
 import { eq } from 'drizzle-orm';
 
 import { findRecord, listRecords } from '@/db/records';
+import { reconcileRoutes } from '@/db/route-reconciliation';
+import { startRecording } from '@/db/route-recording';
 import { transactions } from '@/db/schema/ledger';
 import { listOpenShifts } from '@/db/shifts';
 import type { Writer } from '@/db/writer';
@@ -13,11 +20,33 @@ type StartFields = Pick<Shift, 'mode' | 'platformIds' | 'vehicleId' | 'odometerU
 /** Returns null, and writes nothing, when a shift is already open. */
 export async function startShift(writer: Writer, fields: StartFields): Promise<Shift | null> {
   if ((await listOpenShifts(writer.tx)).length > 0) return null;
-  return writer.save('shift', writer.createId(), { ...fields, status: 'open', startAt: writer.now.toISOString() });
+  const shift = await writer.save('shift', writer.createId(), {
+    ...fields,
+    startOdometer: fields.mode === 'gps' ? null : fields.startOdometer,
+    status: 'open',
+    startAt: writer.now.toISOString(),
+  });
+  if (shift.mode === 'gps') await startRecording(writer, shift.id);
+  return shift;
 }
 
-export function endShift(writer: Writer, id: string, fields: ShiftReadings & { endAt: string }): Promise<Shift> {
-  return writer.update('shift', id, { ...fields, status: 'closed' });
+/** A null `endAt` means now. The route of a GPS shift is saved in the same transaction. */
+export async function endShift(
+  writer: Writer,
+  shift: Shift,
+  fields: Partial<ShiftReadings & Pick<Shift, 'endAt'>>,
+): Promise<void> {
+  const endAt = fields.endAt ?? getDefaultShiftEnd(shift, writer.now).toISOString();
+  await writer.update('shift', shift.id, { ...fields, endAt, status: 'closed' });
+  await reconcileRoutes(writer);
+}
+
+/** Stops GPS recording. The distance recorded so far stays in the shift, as part of its start reading. */
+export async function switchToOdometer(writer: Writer, id: string, currentReading: number): Promise<void> {
+  const { odometerUnit } = await writer.update('shift', id, { mode: 'odometer' });
+  await reconcileRoutes(writer);
+  const gpsDistanceM = (await findRecord(writer.tx, 'shift', id))?.gpsDistanceM ?? 0;
+  await writer.update('shift', id, { startOdometer: deriveStartReading(currentReading, gpsDistanceM, odometerUnit) });
 }
 
 /** Linked transactions that had the shift's previous vehicle move to the new one. */
@@ -30,9 +59,10 @@ export async function updateShift(writer: Writer, id: string, fields: Partial<Fi
   }
 }
 
-/** Linked transactions are kept; their link reads as cleared. */
+/** Erases the route too. Linked transactions are kept; their link reads as cleared. */
 export async function deleteShift(writer: Writer, id: string): Promise<void> {
   await writer.delete('shift', id);
+  await reconcileRoutes(writer);
 }
 
 export async function addShiftIncome(

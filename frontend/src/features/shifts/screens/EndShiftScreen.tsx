@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Shift } from '@roadtally/domain/records/shifts';
-import { isLongShift } from '@roadtally/domain/shifts/rules';
-import { max as getLatestDate } from 'date-fns/max';
+import { getDefaultShiftEnd, isLongShift } from '@roadtally/domain/shifts/rules';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { DateTimeField } from '@/components/DateFields';
 import { EmptyState } from '@/components/EmptyState';
-import { ReadingField } from '@/components/NumberFields';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { findRecord } from '@/db/records';
+import { recordingShiftId } from '@/db/route-recording';
 import { FormField } from '@/forms/FormField';
 import { useEditorForm } from '@/forms/use-editor-form';
 import { useInitialData } from '@/hooks/use-store-query';
@@ -19,19 +18,19 @@ import { useFormat } from '@/i18n/use-format';
 import type { ScreenProps, StackNavigation } from '@/navigation/routes';
 import { useAccount } from '@/session/account';
 
+import { EndDistanceFields } from '../components/EndDistanceFields';
 import { EndReadingFields } from '../components/EndReadingFields';
 import { createShiftFormSchema, getShiftFormValues } from '../data/shift-form';
 import { endShift } from '../data/shift-writes';
 import { useConfirmUnusualShift } from '../hooks/use-confirm-unusual-shift';
 
-function EndShiftForm({ shift }: { shift: Shift }): ReactNode {
+function EndShiftForm({ shift, isRecordedHere }: { shift: Shift; isRecordedHere: boolean }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation<StackNavigation>();
   const { store } = useAccount();
   const confirmUnusualShift = useConfirmUnusualShift();
-  // The start can lie ahead when the shift was opened on a phone whose clock is fast.
-  const [defaultEnd] = useState(() => getLatestDate([new Date(), shift.startAt]));
+  const [defaultEnd] = useState(() => getDefaultShiftEnd(shift, new Date()));
   const defaultEndAt = defaultEnd.toISOString();
   const isLong = isLongShift(shift, defaultEnd);
 
@@ -40,10 +39,10 @@ function EndShiftForm({ shift }: { shift: Shift }): ReactNode {
     defaultValues: getShiftFormValues({ ...shift, endAt: defaultEndAt }, format.locale),
     onSubmit: async (values, close) => {
       if (!(await confirmUnusualShift(values, shift.odometerUnit))) return;
-      const { startOdometer, endOdometer, manualDistance, endAt } = values;
-      await store.write((writer) =>
-        endShift(writer, shift.id, { startOdometer, endOdometer, manualDistance, endAt: endAt ?? defaultEndAt }),
-      );
+      const { startOdometer, endOdometer, manualDistance } = values;
+      // An unedited time means now, so travel recorded while this screen was open still counts.
+      const endAt = values.endAt === defaultEndAt ? null : values.endAt;
+      await store.write((writer) => endShift(writer, shift, { startOdometer, endOdometer, manualDistance, endAt }));
       close(() => navigation.replace('ShiftSummary', { shiftId: shift.id }));
     },
   });
@@ -69,17 +68,7 @@ function EndShiftForm({ shift }: { shift: Shift }): ReactNode {
     >
       {isLong && endTimeField}
       {shift.startOdometer === null ? (
-        <FormField control={control} name="manualDistance">
-          {(field) => (
-            <ReadingField
-              {...field}
-              label={t('shifts.distance')}
-              hint={t('shifts.distanceHint')}
-              unit={shift.odometerUnit}
-              size="large"
-            />
-          )}
-        </FormField>
+        <EndDistanceFields control={control} shift={shift} isRecordedHere={isRecordedHere} />
       ) : (
         <EndReadingFields control={control} shift={shift} autoFocus={!isLong} />
       )}
@@ -91,9 +80,12 @@ function EndShiftForm({ shift }: { shift: Shift }): ReactNode {
 export function EndShiftScreen({ route, navigation }: ScreenProps<'EndShift'>): ReactNode {
   const { t } = useTranslation();
   const { shiftId } = route.params;
-  const shiftQuery = useInitialData((db) => findRecord(db, 'shift', shiftId));
+  const formProps = useInitialData(async (db) => {
+    const shift = await findRecord(db, 'shift', shiftId);
+    return shift && { shift, isRecordedHere: (await recordingShiftId.read(db)) === shiftId };
+  });
 
-  if (shiftQuery.data?.status === 'closed') {
+  if (formProps.data?.shift.status === 'closed') {
     return (
       <Screen title={t('shifts.end')}>
         <EmptyState
@@ -107,8 +99,8 @@ export function EndShiftScreen({ route, navigation }: ScreenProps<'EndShift'>): 
     );
   }
   return (
-    <QueryScreen title={t('shifts.end')} query={shiftQuery}>
-      {(shift) => <EndShiftForm shift={shift} />}
+    <QueryScreen title={t('shifts.end')} query={formProps}>
+      {(props) => <EndShiftForm {...props} />}
     </QueryScreen>
   );
 }

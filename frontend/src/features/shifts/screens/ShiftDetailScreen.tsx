@@ -14,6 +14,7 @@ import { Text } from '@/components/Text';
 import { showToast } from '@/components/ToastHost';
 import { TotalsCard } from '@/components/TotalsCard';
 import { TransactionRow } from '@/components/TransactionRow';
+import { RouteCard, useLiveRoute } from '@/features/tracking';
 import { useAction } from '@/hooks/use-action';
 import { useNow } from '@/hooks/use-clock';
 import { useFormat } from '@/i18n/use-format';
@@ -22,6 +23,7 @@ import { useAccount } from '@/session/account';
 
 import { OpenShiftActions } from '../components/OpenShiftActions';
 import { ELAPSED_TIME_REFRESH_MS } from '../components/OpenShiftCards';
+import { OpenShiftNotices } from '../components/OpenShiftNotices';
 import { ShiftFactsCard } from '../components/ShiftFactsCard';
 import type { ShiftDetails } from '../data/shift-queries';
 import { deleteShift } from '../data/shift-writes';
@@ -35,11 +37,13 @@ function ShiftDetail({ shift, sums, transactions }: ShiftDetails): ReactNode {
   const now = useNow(ELAPSED_TIME_REFRESH_MS);
   const shiftId = shift.id;
   const isOpen = shift.status === 'open';
+  const liveRoute = useLiveRoute(shiftId);
+  const hasRoute = shift.mode === 'gps' || shift.pointCount > 0;
 
   const deletion = useAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: t('shifts.detail.deleteTitle'),
-      message: t('shifts.detail.deleteMessage'),
+      message: t(hasRoute ? 'shifts.detail.deleteRouteMessage' : 'shifts.detail.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
@@ -75,7 +79,10 @@ function ShiftDetail({ shift, sums, transactions }: ShiftDetails): ReactNode {
         )
       }
     >
-      <TotalsCard totals={computeTotals(sums, [shift], now)} />
+      {isOpen && <OpenShiftNotices shift={shift} now={now} />}
+      {hasRoute && isOpen && <RouteCard shift={shift} />}
+      <TotalsCard totals={computeTotals(sums, [{ ...shift, ...liveRoute }], now)} />
+      {hasRoute && !isOpen && <RouteCard shift={shift} />}
       <ShiftFactsCard shift={shift} />
       <Section title={t('shifts.detail.records')}>
         {transactions.length === 0 ? (

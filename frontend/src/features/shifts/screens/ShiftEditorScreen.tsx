@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { DistanceUnit } from '@roadtally/domain/records/fields';
 import type { Shift } from '@roadtally/domain/records/shifts';
 import { setHours } from 'date-fns/setHours';
@@ -8,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { getPlatformOptions } from '@/components/catalog-options';
-import { DateTimeField } from '@/components/DateFields';
 import { ReadingField } from '@/components/NumberFields';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
@@ -19,10 +19,11 @@ import { useEditorForm, useRecordId } from '@/forms/use-editor-form';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useInitialData } from '@/hooks/use-store-query';
 import { useFormat } from '@/i18n/use-format';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps, StackNavigation } from '@/navigation/routes';
 import { useAccount } from '@/session/account';
 
 import { ShiftSetupFields } from '../components/ShiftSetupFields';
+import { ShiftTimeFields } from '../components/ShiftTimeFields';
 import { createShiftFormSchema, getShiftFormValues, type ShiftFormValues } from '../data/shift-form';
 import { getUsualShiftSetup } from '../data/shift-queries';
 import { updateShift } from '../data/shift-writes';
@@ -39,6 +40,7 @@ function ShiftEditor({ defaultValues, shift }: ShiftEditorProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const catalog = useCatalog();
+  const navigation = useNavigation<StackNavigation>();
   const { store } = useAccount();
   const id = useRecordId(shift?.id);
   const confirmUnusualShift = useConfirmUnusualShift();
@@ -52,7 +54,7 @@ function ShiftEditor({ defaultValues, shift }: ShiftEditorProps): ReactNode {
     );
   }
 
-  const { control, submit, isSubmitting, errorMessage } = useEditorForm({
+  const { form, control, submit, isSubmitting, errorMessage } = useEditorForm({
     schema: createShiftFormSchema(format, { requiresPlatform: getPlatformOptions(catalog).length > 0 }),
     defaultValues,
     onSubmit: async (values, close) => {
@@ -70,7 +72,8 @@ function ShiftEditor({ defaultValues, shift }: ShiftEditorProps): ReactNode {
           );
       });
       showToast(t('shifts.saved'));
-      close();
+      // A past shift goes on to its summary, which takes the income.
+      close(shift === undefined ? () => navigation.replace('ShiftSummary', { shiftId: id }) : undefined);
     },
   });
   const [selectedVehicleId, endAt, endOdometer] = useWatch({ control, name: ['vehicleId', 'endAt', 'endOdometer'] });
@@ -82,14 +85,7 @@ function ShiftEditor({ defaultValues, shift }: ShiftEditorProps): ReactNode {
       error={errorMessage}
       footer={<Button label={t('common.save')} isBusy={isSubmitting} onPress={submit} />}
     >
-      <FormField control={control} name="startAt">
-        {(field) => <DateTimeField {...field} label={t('shifts.startedAt')} />}
-      </FormField>
-      {endAt !== null && (
-        <FormField control={control} name="endAt">
-          {(field) => <DateTimeField {...field} value={endAt} label={t('shifts.endedAt')} />}
-        </FormField>
-      )}
+      <ShiftTimeFields form={form} isNewShift={shift === undefined} />
       <ShiftSetupFields control={control} />
       <FormField control={control} name="startOdometer">
         {(field) => <ReadingField {...field} {...readingProps} label={t('shifts.startReading')} />}
@@ -107,7 +103,7 @@ function ShiftEditor({ defaultValues, shift }: ShiftEditorProps): ReactNode {
                 {...field}
                 {...readingProps}
                 label={t('shifts.distance')}
-                hint={t('shifts.distanceInsteadHint')}
+                hint={t(shift?.mode === 'gps' ? 'shifts.distanceOverGpsHint' : 'shifts.distanceInsteadHint')}
               />
             )
           }

@@ -12,6 +12,7 @@ import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { TotalsCard } from '@/components/TotalsCard';
+import { RouteCard } from '@/features/tracking';
 import { createOptionalAmountSchema } from '@/forms/field-schemas';
 import { FormField } from '@/forms/FormField';
 import { useEditorForm } from '@/forms/use-editor-form';
@@ -84,6 +85,7 @@ function ShiftSummaryForm({ shift, sums, transactions }: ShiftDetails): ReactNod
         </Text>
       )}
       <TotalsCard totals={computeTotals({ ...sums, incomeMinor: sums.incomeMinor + typedMinor }, [shift], today)} />
+      {shift.pointCount > 0 && <RouteCard shift={shift} />}
     </Screen>
   );
 }

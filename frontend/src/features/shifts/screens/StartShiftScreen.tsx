@@ -1,66 +1,75 @@
-import { formatReadingInput } from '@roadtally/domain/input/reading';
-import { type ReactNode, useEffect } from 'react';
+import type { Shift } from '@roadtally/domain/records/shifts';
+import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { getPlatformOptions } from '@/components/catalog-options';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/ToastHost';
-import { getCurrentOdometer, ODOMETER_TOPICS } from '@/db/odometer';
-import { FormField } from '@/forms/FormField';
+import { useDevice } from '@/device/device';
+import { useIsPro } from '@/features/subscription';
+import { LocationAccessSheet } from '@/features/tracking';
 import { useEditorForm } from '@/forms/use-editor-form';
 import { useCatalog } from '@/hooks/use-catalog';
-import { useInitialData, useStoreQuery } from '@/hooks/use-store-query';
+import { useInitialData } from '@/hooks/use-store-query';
 import { useFormat } from '@/i18n/use-format';
+import type { ScreenProps } from '@/navigation/routes';
 import { useAccount } from '@/session/account';
 
-import { ScannableReadingField } from '../components/ScannableReadingField';
+import { ShiftModeField } from '../components/ShiftModeField';
 import { ShiftSetupFields } from '../components/ShiftSetupFields';
+import { StartReadingField } from '../components/StartReadingField';
 import { createShiftFormSchema, getShiftFormValues, type ShiftFormValues } from '../data/shift-form';
-import { getUsualShiftSetup } from '../data/shift-queries';
+import { getUsualShiftMode, getUsualShiftSetup } from '../data/shift-queries';
 import { startShift } from '../data/shift-writes';
 
-function StartShiftForm({ defaultValues }: { defaultValues: ShiftFormValues }): ReactNode {
+interface StartShiftFormProps {
+  defaultValues: ShiftFormValues;
+  defaultMode: Shift['mode'];
+}
+
+function StartShiftForm({ defaultValues, defaultMode }: StartShiftFormProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const catalog = useCatalog();
   const { store } = useAccount();
+  const { location } = useDevice();
+  const isPro = useIsPro();
+  const [selectedMode, setSelectedMode] = useState(defaultMode);
+  const [isAccessSheetOpen, setIsAccessSheetOpen] = useState(false);
+  const mode = isPro ? selectedMode : 'odometer';
 
   const { form, control, submit, isSubmitting, errorMessage } = useEditorForm({
     schema: createShiftFormSchema(format, { requiresPlatform: getPlatformOptions(catalog).length > 0 }),
     defaultValues,
     onSubmit: async ({ platformIds, vehicleId, startOdometer }, close) => {
+      if (mode === 'gps' && (await location.getAccess()) !== 'granted') return setIsAccessSheetOpen(true);
       const odometerUnit = catalog.vehicles.find(({ id }) => id === vehicleId)?.odometerUnit ?? format.distanceUnit;
       const shift = await store.write((writer) =>
-        startShift(writer, { mode: 'odometer', platformIds, vehicleId, odometerUnit, startOdometer }),
+        startShift(writer, { mode, platformIds, vehicleId, odometerUnit, startOdometer }),
       );
       if (shift === null) showToast(t('shifts.alreadyOpen'), 'error');
       close();
     },
   });
 
+  function selectMode(nextMode: Shift['mode']): void {
+    // An invalid reading in the hidden field would block the form.
+    if (nextMode === 'gps') form.resetField('startOdometer');
+    setSelectedMode(nextMode);
+    setIsAccessSheetOpen(false);
+  }
+
+  function submitWithAccess(): void {
+    setIsAccessSheetOpen(false);
+    submit();
+  }
+
   const selectedVehicleId = useWatch({ control, name: 'vehicleId' });
   const vehicle = catalog.vehicles.find(({ id }) => id === selectedVehicleId) ?? null;
-  const unit = vehicle?.odometerUnit ?? format.distanceUnit;
-  const lastOdometer =
-    useStoreQuery({
-      key: ['currentOdometer', vehicle, unit],
-      topics: ODOMETER_TOPICS,
-      read: (db) => getCurrentOdometer(db, vehicle, unit),
-    }).data ?? null;
-
-  // Offers the vehicle's last reading, unless the user has typed or scanned one.
-  useEffect(() => {
-    if (!form.getFieldState('startOdometer').isDirty)
-      form.resetField('startOdometer', { defaultValue: formatReadingInput(lastOdometer, format.locale) });
-  }, [form, lastOdometer, format.locale]);
-
-  const hint =
-    lastOdometer === null
-      ? t('shifts.noOdometerHint')
-      : t('shifts.lastReadingHint', { reading: format.formatReading(lastOdometer, unit) });
   return (
     <Screen
       title={t('shifts.start')}
@@ -68,35 +77,38 @@ function StartShiftForm({ defaultValues }: { defaultValues: ShiftFormValues }): 
       footer={<Button icon="play" label={t('shifts.start')} isBusy={isSubmitting} onPress={submit} />}
     >
       <ShiftSetupFields control={control} />
-      <FormField control={control} name="startOdometer">
-        {(field) => (
-          <ScannableReadingField
-            {...field}
-            label={t('shifts.startReading')}
-            unit={unit}
-            hint={hint}
-            lastOdometer={lastOdometer}
-          />
-        )}
-      </FormField>
+      <ShiftModeField value={mode} isPro={isPro} onChange={selectMode} />
+      {mode === 'gps' ? (
+        <Banner icon="navigate-outline" message={t('shifts.mode.gpsHint')} />
+      ) : (
+        <StartReadingField form={form} vehicle={vehicle} unit={vehicle?.odometerUnit ?? format.distanceUnit} />
+      )}
+      {isAccessSheetOpen && (
+        <LocationAccessSheet
+          onGranted={submitWithAccess}
+          onUseOdometer={() => selectMode('odometer')}
+          onClose={() => setIsAccessSheetOpen(false)}
+        />
+      )}
     </Screen>
   );
 }
 
-export function StartShiftScreen(): ReactNode {
+export function StartShiftScreen({ route }: ScreenProps<'StartShift'>): ReactNode {
   const { t } = useTranslation();
   const { locale } = useFormat();
   const catalog = useCatalog();
-  const defaultValues = useInitialData(async (db) => {
+  const formProps = useInitialData(async (db): Promise<StartShiftFormProps> => {
     const now = new Date();
-    return getShiftFormValues(
-      { ...(await getUsualShiftSetup(db, catalog, now)), startAt: now.toISOString(), endAt: null },
-      locale,
-    );
+    const setup = await getUsualShiftSetup(db, catalog, now);
+    return {
+      defaultValues: getShiftFormValues({ ...setup, startAt: now.toISOString(), endAt: null }, locale),
+      defaultMode: route.params?.scannedReading === undefined ? await getUsualShiftMode(db, now) : 'odometer',
+    };
   });
   return (
-    <QueryScreen title={t('shifts.start')} query={defaultValues}>
-      {(values) => <StartShiftForm defaultValues={values} />}
+    <QueryScreen title={t('shifts.start')} query={formProps}>
+      {(props) => <StartShiftForm {...props} />}
     </QueryScreen>
   );
 }
