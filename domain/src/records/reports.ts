@@ -8,11 +8,17 @@ import {
   idSchema,
   instantSchema,
   makeOptional,
+  MAX_TITLE_LENGTH,
 } from './fields';
 
 const reportScopeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('all') }),
-  z.object({ kind: z.enum(['platform', 'vehicle']), id: idSchema }),
+  z.object({
+    kind: z.enum(['platform', 'vehicle']),
+    id: idSchema,
+    /** The name as printed; the platform or vehicle can be renamed or deleted later. */
+    name: makeOptional(createTextSchema(1, MAX_TITLE_LENGTH)),
+  }),
 ]);
 
 /** Money is in minor units. `miles` is in statute miles regardless of the display unit. */
