@@ -1,5 +1,6 @@
 export interface SharedFile {
   uri: string;
+  /** The name that the recipient sees. It must not contain a path separator. */
   fileName: string;
   mime: 'application/pdf' | 'application/json' | 'text/csv';
 }

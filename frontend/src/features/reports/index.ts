@@ -2,4 +2,18 @@ import './routes';
 
 import type { ScreenMap } from '@/navigation/routes';
 
-export const reportScreens = {} satisfies ScreenMap;
+import { NewReportScreen } from './screens/NewReportScreen';
+import { ReportDetailScreen } from './screens/ReportDetailScreen';
+import { ReportsScreen } from './screens/ReportsScreen';
+import { ScanReportCodeScreen } from './screens/ScanReportCodeScreen';
+import { VerificationResultScreen } from './screens/VerificationResultScreen';
+import { VerifyReportScreen } from './screens/VerifyReportScreen';
+
+export const reportScreens = {
+  Reports: ReportsScreen,
+  NewReport: NewReportScreen,
+  ReportDetail: ReportDetailScreen,
+  VerifyReport: VerifyReportScreen,
+  ScanReportCode: ScanReportCodeScreen,
+  VerificationResult: VerificationResultScreen,
+} satisfies ScreenMap;
