@@ -1,0 +1,114 @@
+import type { Vehicle } from '@roadtally/domain/records/vehicles';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { DateTimeField } from '@/components/DateFields';
+import { AmountField, ReadingField } from '@/components/NumberFields';
+import { QueryScreen } from '@/components/QueryScreen';
+import { Screen } from '@/components/Screen';
+import { TextField } from '@/components/TextField';
+import { showToast } from '@/components/ToastHost';
+import { findRecord } from '@/db/records';
+import { PhotoField, writeWithPhoto } from '@/features/photos';
+import { FormField } from '@/forms/FormField';
+import { useEditorForm, useRecordId } from '@/forms/use-editor-form';
+import { useInitialData } from '@/hooks/use-store-query';
+import { useFormat } from '@/i18n/use-format';
+import type { ScreenProps } from '@/navigation/routes';
+import { useAccount } from '@/session/account';
+
+import {
+  createMaintenanceFormSchema,
+  getMaintenanceFormValues,
+  getNewMaintenanceValues,
+  type MaintenanceFormValues,
+} from '../data/maintenance-form';
+import { findMaintenanceDetails } from '../data/maintenance-queries';
+import { saveMaintenance } from '../data/maintenance-writes';
+
+interface MaintenanceEditorProps {
+  vehicle: Vehicle;
+  defaultValues: MaintenanceFormValues;
+  maintenanceId?: string;
+}
+
+function MaintenanceEditor({ vehicle, defaultValues, maintenanceId }: MaintenanceEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const account = useAccount();
+  const id = useRecordId(maintenanceId);
+  const isNew = maintenanceId === undefined;
+  const { control, submit, isSubmitting, errorMessage } = useEditorForm({
+    schema: createMaintenanceFormSchema(format),
+    defaultValues,
+    onSubmit: async ({ photo, ...fields }, close) => {
+      await writeWithPhoto(account, photo, 'receipt', (writer, attachmentId) =>
+        saveMaintenance(writer, id, { ...fields, vehicleId: vehicle.id, attachmentId }),
+      );
+      showToast(t('maintenance.saved'));
+      close();
+    },
+  });
+
+  return (
+    <Screen
+      title={t(isNew ? 'maintenance.add' : 'maintenance.edit')}
+      error={errorMessage}
+      footer={<Button label={t('common.save')} isBusy={isSubmitting} onPress={submit} />}
+    >
+      <FormField control={control} name="serviceType">
+        {(field) => (
+          <TextField
+            {...field}
+            label={t('maintenance.name')}
+            placeholder={t('maintenance.serviceTypePlaceholder')}
+            autoFocus={isNew}
+          />
+        )}
+      </FormField>
+      <FormField control={control} name="cost">
+        {(field) => <AmountField {...field} label={t('maintenance.cost')} hint={t('maintenance.costHint')} />}
+      </FormField>
+      <FormField control={control} name="date">
+        {(field) => <DateTimeField {...field} label={t('terms.dateTime')} />}
+      </FormField>
+      <FormField control={control} name="odometer">
+        {(field) => (
+          <ReadingField
+            {...field}
+            label={t('vehicles.odometer')}
+            placeholder={t('common.optional')}
+            unit={vehicle.odometerUnit}
+          />
+        )}
+      </FormField>
+      <FormField control={control} name="note">
+        {(field) => <TextField {...field} label={t('terms.note')} placeholder={t('common.optional')} multiline />}
+      </FormField>
+      <FormField control={control} name="photo">
+        {(field) => <PhotoField {...field} />}
+      </FormField>
+    </Screen>
+  );
+}
+
+export function MaintenanceEditorScreen({ route: { params } }: ScreenProps<'MaintenanceEditor'>): ReactNode {
+  const format = useFormat();
+  const editorProps = useInitialData(async (db): Promise<MaintenanceEditorProps | null> => {
+    if ('vehicleId' in params) {
+      const vehicle = await findRecord(db, 'vehicle', params.vehicleId);
+      return vehicle && { vehicle, defaultValues: getNewMaintenanceValues(new Date()) };
+    }
+    const details = await findMaintenanceDetails(db, params.maintenanceId);
+    if (details === null) return null;
+    const { vehicle, record } = details;
+    return { vehicle, maintenanceId: record.id, defaultValues: getMaintenanceFormValues(record, format) };
+  });
+
+  return (
+    <QueryScreen title="" query={editorProps}>
+      {(props) => <MaintenanceEditor {...props} />}
+    </QueryScreen>
+  );
+}
