@@ -10,6 +10,6 @@ import type { Writer } from './writer';
 export async function addPlatform(writer: Writer, name: string, color?: string): Promise<Platform> {
   const platforms = await listRecords(writer.tx, 'platform');
   const existing = findByName(platforms, name);
-  if (existing) return writer.update('platform', existing.id, { archived: false });
+  if (existing) return writer.update('platform', existing.id, { archived: false, color });
   return writer.save('platform', writer.createId(), { name, color: color ?? getNextPlatformColor(platforms.length) });
 }

@@ -8,7 +8,9 @@ import { IconTile } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { useSignOut } from '@/features/auth';
+import { ConfirmEmailBanner, useSignOut } from '@/features/auth';
+
+import { AccountCard } from '../components/AccountCard';
 
 const MENU_SECTIONS = [
   {
@@ -46,6 +48,8 @@ export function MoreScreen(): ReactNode {
   const signOut = useSignOut();
   return (
     <Screen variant="tab" title={t('tabs.More')}>
+      <AccountCard />
+      <ConfirmEmailBanner />
       {MENU_SECTIONS.map(({ name, items }) => (
         <Section key={name} title={t(`settings.menu.${name}`)}>
           <ListCard>
