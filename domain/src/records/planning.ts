@@ -12,14 +12,18 @@ import {
   MAX_TITLE_LENGTH,
 } from './fields';
 
+export const LIMIT_PERIODS = ['week', 'month'] as const;
+export const DEFAULT_ALERT_PERCENT = 80;
+export const DEFAULT_GOAL_REMINDER = { reminderWeekday: 1, reminderHour: 9 };
+
 export const budgetSchema = baseRecordSchema.extend({
   categoryId: makeOptional(idSchema),
-  period: z.enum(['week', 'month']),
+  period: z.enum(LIMIT_PERIODS),
   limitMinor: amountMinorSchema,
-  alertAtPct: z.int().min(1).max(100).default(80),
-  /** Each entry applies to periods that start before its `replacedOn` date. */
+  alertAtPct: z.int().min(1).max(100).default(DEFAULT_ALERT_PERCENT),
+  /** Oldest first. Each entry applies to periods that start before `replacedOn`; null means no limit applied. */
   previousLimits: z
-    .array(z.object({ replacedOn: calendarDateSchema, limitMinor: amountMinorSchema }))
+    .array(z.object({ replacedOn: calendarDateSchema, limitMinor: amountMinorSchema.nullable() }))
     .max(1000)
     .default([]),
 });
@@ -34,8 +38,8 @@ export const savingsGoalSchema = baseRecordSchema.extend({
     .default('active')
     .transform((status) => (status === 'archived' ? 'archived' : 'active')),
   /** ISO weekday: 1 is Monday. */
-  reminderWeekday: z.int().min(1).max(7).default(1),
-  reminderHour: z.int().min(0).max(23).default(9),
+  reminderWeekday: z.int().min(1).max(7).default(DEFAULT_GOAL_REMINDER.reminderWeekday),
+  reminderHour: z.int().min(0).max(23).default(DEFAULT_GOAL_REMINDER.reminderHour),
 });
 
 /** A negative `amountMinor` is a withdrawal. */

@@ -1,16 +1,5 @@
-export function ReminderRunner(): null {
-  return null;
-}
-
-export function AttentionList(): null {
-  return null;
-}
-
-export function NotificationSettings(): null {
-  return null;
-}
-
-/** Call the returned function after saving a limit, goal or document. */
-export function useNotificationPrompt(): () => Promise<void> {
-  return async () => undefined;
-}
+export { AttentionList } from './components/AttentionList';
+export { NotificationSettings } from './components/NotificationSettings';
+export { NotificationsOffBanner } from './components/NotificationsOffBanner';
+export { ReminderRunner } from './components/ReminderRunner';
+export { useNotificationPrompt } from './hooks/use-notification-permission';

@@ -1,1 +1,57 @@
-export const reminders = {} as const;
+export const reminders = {
+  kinds: {
+    limit: { title: 'Limit alerts', description: 'At your alert mark and at the limit' },
+    goal: { title: 'Goal reminders', description: 'Once a week for each active goal' },
+    document: { title: 'Document renewals', description: 'Before a document expires, and on the day' },
+    shift: { title: 'Long shifts', description: 'When a shift has been open for 16 hours' },
+  },
+  settingsTitle: 'Notifications',
+  permission: {
+    promptTitle: 'Get alerts and reminders?',
+    promptMessage:
+      'Roadtally can tell you when spending nears a limit, how a goal stands each week and when a document is about to expire. You choose which in Settings.',
+    turnOn: 'Turn on notifications',
+    offTitle: 'Notifications are off',
+    offMessage: "Alerts still show on Home, but this phone won't notify you.",
+    offOnThisPhone: 'Turn them on for this phone',
+  },
+  limit: {
+    near: '{{name}}: {{percent}} of your {{period}} limit',
+    reached: '{{name}}: {{period}} limit reached',
+    over: '{{name}}: over your {{period}} limit',
+    periods: { week: 'weekly', month: 'monthly' },
+    body: '{{spent}} spent of {{limit}}. {{balance}}.',
+  },
+  goal: {
+    title: '{{name}}: {{percent}} saved',
+    body: '{{saved}} of {{target}}. {{remaining}} to go.',
+    bodyWithDueDate: '{{saved}} of {{target}}. {{remaining}} to go, due {{date}}.',
+  },
+  document: {
+    upcoming_one: '{{title}} expires tomorrow',
+    upcoming_other: '{{title}} expires in {{count}} days',
+    today: '{{title}} expires today',
+    expired: '{{title}} has expired',
+    body: 'Expiry date: {{date}}.',
+  },
+  shift: {
+    title: 'Your shift is still open',
+    body: 'It started {{start}}. Tap to end it.',
+  },
+  attention: {
+    title: 'Alerts and reminders',
+    showAll: 'Show all {{total}}',
+    showFewer: 'Show fewer',
+    limit: { week: '{{state}} · {{balance}} this week', month: '{{state}} · {{balance}} this month' },
+    documentPastDue_one: 'Past due · expired yesterday',
+    documentPastDue_other: 'Past due · expired {{count}} days ago',
+    documentDueSoon_zero: 'Due soon · expires today',
+    documentDueSoon_one: 'Due soon · expires tomorrow',
+    documentDueSoon_other: 'Due soon · expires in {{count}} days',
+    goalPastDue: 'Past due · {{amount}} to go',
+    goalDueSoon_zero: 'Due today · {{amount}} to go',
+    goalDueSoon_one: 'Due tomorrow · {{amount}} to go',
+    goalDueSoon_other: 'Due in {{count}} days · {{amount}} to go',
+    goalBehind: 'Behind · {{amount}} to go',
+  },
+} as const;

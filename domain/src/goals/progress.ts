@@ -1,0 +1,78 @@
+import { daysInWeek } from 'date-fns/constants';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+
+import { computeWholePercent } from '../money/percent';
+import type { SavingsGoal } from '../records/planning';
+import { parseCalendarDate } from '../time/dates';
+
+export interface GoalBalance {
+  /** The sum of all contributions and withdrawals. */
+  savedMinor: number;
+  /** The part of `savedMinor` dated at or before the goal's creation. */
+  openingMinor: number;
+}
+
+export interface GoalSchedule {
+  pace: 'ahead' | 'onTrack' | 'behind' | 'pastDue';
+  dueDate: string;
+  /** 0 on the due date, and negative after it. */
+  daysLeft: number;
+  /** The weekly amount that reaches the target by the due date. */
+  perWeekMinor: number;
+  /** `savedMinor` minus the balance that an even pace gives today. */
+  leadMinor: number;
+}
+
+export interface GoalProgress extends GoalBalance {
+  goal: SavingsGoal;
+  status: 'active' | 'reached' | 'archived';
+  remainingMinor: number;
+  percent: number;
+  /** Null unless the goal is active and has a due date. */
+  schedule: GoalSchedule | null;
+}
+
+function getGoalSchedule(goal: SavingsGoal, dueDate: string, balance: GoalBalance, now: Date): GoalSchedule {
+  const { savedMinor, openingMinor } = balance;
+  const daysLeft = differenceInCalendarDays(parseCalendarDate(dueDate), now);
+  const elapsedDays = Math.max(0, differenceInCalendarDays(now, goal.createdAt));
+  const totalDays = Math.max(1, elapsedDays + daysLeft);
+
+  function computeLeadMinor(dayCount: number): number {
+    return savedMinor - openingMinor - Math.round(((goal.targetMinor - openingMinor) * dayCount) / totalDays);
+  }
+
+  function getPace(): GoalSchedule['pace'] {
+    if (daysLeft < 0) return 'pastDue';
+    if (computeLeadMinor(elapsedDays) > 0) return 'ahead';
+    // Only whole weeks count, so a user who saves weekly is not behind between contributions.
+    return computeLeadMinor(elapsedDays - (elapsedDays % daysInWeek)) < 0 ? 'behind' : 'onTrack';
+  }
+
+  const weeksLeft = Math.max(1, Math.ceil(daysLeft / daysInWeek));
+  return {
+    pace: getPace(),
+    dueDate,
+    daysLeft,
+    perWeekMinor: Math.ceil((goal.targetMinor - savedMinor) / weeksLeft),
+    leadMinor: computeLeadMinor(Math.min(elapsedDays, totalDays)),
+  };
+}
+
+export function getGoalProgress(goal: SavingsGoal, balance: GoalBalance, now: Date): GoalProgress {
+  const remainingMinor = Math.max(0, goal.targetMinor - balance.savedMinor);
+  const status = goal.status === 'active' && remainingMinor === 0 ? 'reached' : goal.status;
+  return {
+    ...balance,
+    goal,
+    status,
+    remainingMinor,
+    percent: computeWholePercent(balance.savedMinor, goal.targetMinor),
+    schedule: status === 'active' && goal.dueDate !== null ? getGoalSchedule(goal, goal.dueDate, balance, now) : null,
+  };
+}
+
+/** An increase is always allowed, because withdrawals on two offline phones can leave `savedMinor` negative. */
+export function isOverdraft(savedMinor: number, changeMinor: number): boolean {
+  return changeMinor < 0 && savedMinor + changeMinor < 0;
+}
