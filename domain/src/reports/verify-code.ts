@@ -1,3 +1,5 @@
+import { normalizeNumberText } from '../input/decimal';
+
 export const VERIFY_CODE_LENGTH = 12;
 
 // Crockford's Base32 omits I, L, O and U. Its size divides 256, so random bytes map to it without bias.
@@ -16,7 +18,7 @@ export function createVerifyCode(randomBytes: Uint8Array): string {
 
 /** Returns the canonical form of a typed or scanned code, or null when `text` cannot be a code. */
 export function normalizeVerifyCode(text: string): string | null {
-  const code = text.normalize('NFKC').replace(SEPARATORS, '').toUpperCase();
+  const code = normalizeNumberText(text).replace(SEPARATORS, '').toUpperCase();
   if (!CODE_PATTERN.test(code)) return null;
   const { letters, digits } = CONFUSABLE_CHARACTERS;
   return Array.from(code, (character) => digits[letters.indexOf(character)] ?? character).join('');

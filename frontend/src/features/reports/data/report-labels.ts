@@ -6,6 +6,9 @@ import type { SnapshotDifference, SnapshotField } from '@roadtally/domain/report
 import type { Format } from '@/i18n/format';
 import { i18n } from '@/i18n/i18n';
 
+// File systems limit a name to 255 bytes, and a character can take three.
+const MAX_FILE_SCOPE_NAME_LENGTH = 40;
+
 export function formatReportDates({ periodStart, periodEnd }: ReportDates, { formatDate }: Format): string {
   if (periodStart === periodEnd) return formatDate(periodStart);
   return i18n.t('periods.range', { start: formatDate(periodStart), end: formatDate(periodEnd) });
@@ -59,7 +62,7 @@ export function formatDifference(
 export function getSharedFileName(report: Pick<Report, 'scope'> & ReportDates, format: Format): string {
   const title = i18n.t('reports.fileName', {
     period: formatReportPeriod(report, format),
-    scopeName: getScopeName(report.scope) ?? '',
+    scopeName: getScopeName(report.scope)?.slice(0, MAX_FILE_SCOPE_NAME_LENGTH) ?? '',
   });
   const words = title.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? [];
   return `${words.join('-')}.pdf`;

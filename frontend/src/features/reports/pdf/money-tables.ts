@@ -19,7 +19,7 @@ function buildBreakdownTable({ title, nameLabel, emptyNote, entries, totalMinor 
   if (entries.length === 0) return { title, columns: [], rows: [], note: emptyNote };
   const entryRows = entries.map(({ name, amountMinor }): TableRow => {
     const fraction = amountMinor / totalMinor;
-    const bar = html`<div class="bar" style="width: ${(fraction * 100).toFixed(1)}%"></div>`;
+    const bar = html`<div class="bar"><div style="width: ${(fraction * 100).toFixed(1)}%"></div></div>`;
     return { cells: [name, bar, format.formatPercent(fraction), format.formatMoney(amountMinor)] };
   });
   return {

@@ -17,7 +17,7 @@ export const HEIGHTS_PX = {
   rowSpacing: 7,
 } as const;
 
-const { text, secondary, border, inputBorder, accent, accentFill, accentTint, danger } = LIGHT_COLORS;
+const { text, secondary, muted, border, inputBorder, accent, accentFill, accentTint, danger } = LIGHT_COLORS;
 
 export const REPORT_STYLES: Html = {
   markup: `<style>
@@ -45,7 +45,7 @@ dt { color: ${secondary}; }
 .details div { display: flex; margin-bottom: 3px; }
 .details dt { flex: 0 0 60px; }
 .scope { margin: 8px 0 14px; color: ${secondary}; }
-.verification { flex: 0 0 144px; padding-top: 4px; text-align: center; color: ${secondary}; font-size: 9.5px; line-height: 12px; }
+.verification { flex: 0 0 144px; padding: 4px 0 6px; text-align: center; color: ${secondary}; font-size: 9.5px; line-height: 12px; }
 .verification svg { display: block; width: 144px; height: 144px; }
 .code { margin-bottom: 3px; color: ${text}; font: 700 13px/15px Menlo, 'DejaVu Sans Mono', monospace; white-space: nowrap; }
 .totals { display: flex; flex-wrap: wrap; gap: 8px; margin-top: 8px; }
@@ -64,7 +64,8 @@ th { border-color: ${inputBorder}; color: ${secondary}; font-size: 10px; }
 .wrapping { white-space: normal; }
 .numeric { text-align: right; }
 .total td { border-color: transparent; font-weight: 700; }
-.bar { height: 6px; min-width: 2px; margin-top: 4px; border-radius: 3px; background: ${accentFill}; }
+.bar { margin-top: 4px; border-radius: 3px; background: ${muted}; }
+.bar div { height: 6px; min-width: 2px; border-radius: 3px; background: ${accentFill}; }
 .note { padding-top: 6px; color: ${secondary}; }
 </style>`,
 };
