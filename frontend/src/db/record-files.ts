@@ -5,7 +5,9 @@ import type { FileDirectory } from '@/device/files';
 
 import type { Database } from './database';
 import { listDeletedIds } from './records';
+import { attachments } from './schema/ledger';
 import { uploads } from './schema/local';
+import { scanDrafts } from './schema/scan';
 import type { Writer } from './writer';
 
 export const FILE_TYPES = {
@@ -40,5 +42,39 @@ export async function removeDeletedRecordFiles(db: Database, directory: FileDire
   if (ids.length === 0) return;
   for (const entity of FILE_ENTITIES) {
     for (const id of await listDeletedIds(db, entity, ids)) await directory.removeFile(getRecordFileName(entity, id));
+  }
+}
+
+/**
+ * Removes photos that no attachment or scan draft owns, which a crash between a file operation and its commit
+ * leaves behind. Call it only at startup: a photo that is being saved has no owner yet.
+ */
+export async function removeOrphanPhotos(db: Database, directory: FileDirectory): Promise<void> {
+  const fileNames = await directory.listFileNames();
+  const owners = await db
+    .select({ id: attachments.id })
+    .from(attachments)
+    .unionAll(db.select({ id: scanDrafts.id }).from(scanDrafts));
+  const ownedFileNames = new Set(owners.map(({ id }) => getRecordFileName('attachment', id)));
+  for (const fileName of fileNames) {
+    const isPhoto = fileName.endsWith(`.${FILE_TYPES.attachment.extension}`);
+    if (isPhoto && !ownedFileNames.has(fileName)) await directory.removeFile(fileName);
+  }
+}
+
+/** Copies a temporary photo in under `id`, then runs `commit`. The copy is removed when either step fails. */
+export async function importPhoto<Result>(
+  directory: FileDirectory,
+  temporaryUri: string,
+  id: string,
+  commit: () => Promise<Result>,
+): Promise<Result> {
+  const fileName = getRecordFileName('attachment', id);
+  try {
+    await directory.importFile(temporaryUri, fileName);
+    return await commit();
+  } catch (error) {
+    await directory.removeFile(fileName);
+    throw error;
   }
 }

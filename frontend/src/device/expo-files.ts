@@ -26,7 +26,13 @@ function getDirectory(directoryName: string): FileDirectory {
     writeFile: async (fileName, content) => {
       const file = prepareDestination(fileName);
       file.create();
-      file.write(content);
+      try {
+        file.write(content);
+      } catch (error) {
+        // A file truncated by a full disk would be mistaken for a completed download.
+        removeIfExists(file);
+        throw error;
+      }
     },
     getFileUri: async (fileName) => findFileUri(fileName),
     getFormFile: async (fileName, mime) => {

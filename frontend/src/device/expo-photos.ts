@@ -15,13 +15,17 @@ const JPEG_QUALITY = 0.85;
 
 /** Re-encoding converts HEIC and drops EXIF data, including GPS tags. */
 async function compressPhoto(uri: string): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
   // The picker's dimensions can ignore EXIF rotation, so they are read from the decoded image.
-  let image = await ImageManipulator.manipulate(uri).renderAsync();
-  if (Math.max(image.width, image.height) > MAX_SIDE_PX) {
-    const size = image.width >= image.height ? { width: MAX_SIDE_PX } : { height: MAX_SIDE_PX };
-    image = await ImageManipulator.manipulate(uri).resize(size).renderAsync();
+  const original = await context.renderAsync();
+  if (Math.max(original.width, original.height) > MAX_SIDE_PX) {
+    context.resize(original.width >= original.height ? { width: MAX_SIDE_PX } : { height: MAX_SIDE_PX });
   }
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  const resized = await context.renderAsync();
+  const saved = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // A decoded camera photo holds tens of megabytes of native memory until it is released.
+  for (const sharedObject of [context, original, resized]) sharedObject.release();
+  return saved.uri;
 }
 
 export function createExpoPhotos(files: Files): Photos {

@@ -1,7 +1,7 @@
 import type { Attachment } from '@roadtally/domain/records/attachments';
 import { z } from 'zod';
 
-import { createAttachment, getRecordFileName } from '@/db/record-files';
+import { createAttachment, importPhoto } from '@/db/record-files';
 import type { Writer } from '@/db/writer';
 import type { Account } from '@/session/account';
 
@@ -22,15 +22,10 @@ export async function writeWithPhoto<Result>(
 ): Promise<Result> {
   if (photo?.temporaryUri === undefined) return store.write((writer) => work(writer, photo?.attachmentId ?? null));
 
-  const fileName = getRecordFileName('attachment', photo.attachmentId);
-  await directory.importFile(photo.temporaryUri, fileName);
-  try {
-    return await store.write(async (writer) => {
+  return importPhoto(directory, photo.temporaryUri, photo.attachmentId, () =>
+    store.write(async (writer) => {
       await createAttachment(writer, photo.attachmentId, { kind });
       return work(writer, photo.attachmentId);
-    });
-  } catch (error) {
-    await directory.removeFile(fileName);
-    throw error;
-  }
+    }),
+  );
 }
