@@ -2,12 +2,10 @@ import './routes';
 
 import type { ScreenMap } from '@/navigation/routes';
 
-export const scanScreens = {} satisfies ScreenMap;
+import { ScanReviewScreen } from './screens/ScanReviewScreen';
+import { ScanScreen } from './screens/ScanScreen';
 
-export function ScansToReview(): null {
-  return null;
-}
+export { ScanQueueRunner } from './components/ScanQueueRunner';
+export { ScansToReview } from './components/ScansToReview';
 
-export function ScanQueueRunner(): null {
-  return null;
-}
+export const scanScreens = { Scan: ScanScreen, ScanReview: ScanReviewScreen } satisfies ScreenMap;
