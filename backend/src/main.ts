@@ -5,10 +5,13 @@ import { startServer } from './server';
 async function main(): Promise<void> {
   const config = readConfig(process.env);
   const server = await startServer(config, createAdapters(config));
-  for (const signal of ['SIGTERM', 'SIGINT']) {
-    process.once(signal, () => void server.close().then(() => process.exit(0)));
-  }
+  // The listeners stay installed: npm forwards a signal that the process has already received.
+  const stopSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   server.context.logger.info({ port: server.port }, 'Listening');
+
+  await stopSignal;
+  await server.close();
+  process.exit(0);
 }
 
 main().catch(exitOnStartupError);

@@ -20,6 +20,14 @@ export function requireSession({ db, rateLimiter }: AppContext): RequestHandler 
   };
 }
 
+/** For every route that hashes a password or code, which costs far more CPU than other requests. */
+export function createIpAddressLimit({ rateLimiter }: AppContext): RequestHandler {
+  return async (request, _response, next) => {
+    await rateLimiter.consume('signInsPerIpAddress', request.ip ?? 'unknown');
+    next();
+  };
+}
+
 /** Returns the session that `requireSession` stored. */
 export function getSession(response: Response): Session {
   return response.locals.session as Session;

@@ -8,7 +8,9 @@ const MAX_JSON_DEPTH = 16;
 const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 const [QUOTE, BACKSLASH, OPEN_BRACE, OPEN_BRACKET, CLOSE_BRACE, CLOSE_BRACKET] = Buffer.from('"\\{[}]');
 
-function assertJsonDepth(body: Buffer): void {
+function assertJsonDepth(body: Buffer, charset: string): void {
+  // The scan below reads bytes, so it would miscount UTF-16.
+  if (charset !== 'utf-8') throw new ApiError(415, 'invalid_request', 'The JSON body must be UTF-8.');
   let depth = 0;
   let isInString = false;
   for (let index = 0; index < body.length; index += 1) {
@@ -22,7 +24,10 @@ function assertJsonDepth(body: Buffer): void {
 }
 
 export function parseJsonBody(limitBytes: number = DEFAULT_JSON_BYTES): RequestHandler {
-  return express.json({ limit: limitBytes, verify: (_request, _response, body) => assertJsonDepth(body) });
+  return express.json({
+    limit: limitBytes,
+    verify: (_request, _response, body, charset) => assertJsonDepth(body, charset),
+  });
 }
 
 /** Parses a multipart body with one file in `fieldName`, held in memory only. */

@@ -8,7 +8,7 @@ import { ApiError } from '../errors';
 
 /** Each limit allows `points` events per `duration` seconds. */
 export const RATE_LIMITS = {
-  requestsPerAccount: { points: 12_000, duration: secondsInMinute },
+  requestsPerAccount: { points: 30_000, duration: secondsInMinute },
   // High because mobile carriers put many users behind one IP address.
   signInsPerIpAddress: { points: 600, duration: secondsInMinute },
   passwordAttemptsPerEmail: { points: 10, duration: 15 * secondsInMinute },

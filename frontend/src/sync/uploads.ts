@@ -1,4 +1,4 @@
-import { eq, isNull } from 'drizzle-orm';
+import { eq, isNull, sql } from 'drizzle-orm';
 
 import { type ApiClient, ApiError } from '@/api/client';
 import { uploadFile } from '@/api/media-api';
@@ -27,6 +27,12 @@ async function rejectUpload(writer: Writer, { id }: Upload, rejectionReason: str
   writer.markChanged('upload');
 }
 
+/** Keeps a file that always fails, for example by timeout, from blocking the files behind it. */
+async function moveToEndOfQueue(writer: Writer, upload: Upload): Promise<void> {
+  await writer.tx.delete(uploads).where(eq(uploads.id, upload.id));
+  await writer.tx.insert(uploads).values(upload);
+}
+
 /** Uploads queued files. A rejected file is marked and skipped; any other failure is thrown for a retry. */
 export async function uploadQueuedFiles(
   store: Store,
@@ -34,7 +40,12 @@ export async function uploadQueuedFiles(
   directory: FileDirectory,
   signal?: AbortSignal,
 ): Promise<void> {
-  for (const upload of await store.db.select().from(uploads).where(isNull(uploads.rejectionReason))) {
+  const queue = await store.db
+    .select()
+    .from(uploads)
+    .where(isNull(uploads.rejectionReason))
+    .orderBy(sql`rowid`);
+  for (const upload of queue) {
     const { entity, id } = upload;
     const record = await findRecord(store.db, entity, id);
     const file =
@@ -43,7 +54,10 @@ export async function uploadQueuedFiles(
       const storageKey = file === null ? null : await uploadFile(api, id, file, signal);
       await store.write((writer) => completeUpload(writer, upload, storageKey));
     } catch (error) {
-      if (!(error instanceof ApiError && PERMANENT_ERROR_CODES.has(error.code))) throw error;
+      if (!(error instanceof ApiError && PERMANENT_ERROR_CODES.has(error.code))) {
+        await store.write((writer) => moveToEndOfQueue(writer, upload));
+        throw error;
+      }
       await store.write((writer) => rejectUpload(writer, upload, error.message));
     }
   }

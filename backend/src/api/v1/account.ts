@@ -7,7 +7,7 @@ import { deleteAccount } from '../../services/account-deletion';
 import { confirmEmail } from '../../services/auth/code-sign-in';
 import { setPassword } from '../../services/auth/passwords';
 import { endSession, renewSession } from '../../services/auth/sessions';
-import { getBearerToken, getSession } from '../authentication';
+import { createIpAddressLimit, getBearerToken, getSession } from '../authentication';
 import { parseJsonBody } from '../body-parsers';
 
 const confirmEmailSchema = z.object({ code: emailCodeSchema });
@@ -18,6 +18,7 @@ const setPasswordSchema = z.object({
 
 export function createAccountRouter(context: AppContext): Router {
   const router = Router();
+  const limitByIpAddress = createIpAddressLimit(context);
 
   router.post('/auth/refresh', async (request, response) => {
     const session = getSession(response);
@@ -30,12 +31,12 @@ export function createAccountRouter(context: AppContext): Router {
     response.json({ ok: true });
   });
 
-  router.post('/auth/confirm-email', parseJsonBody(), async (request, response) => {
+  router.post('/auth/confirm-email', limitByIpAddress, parseJsonBody(), async (request, response) => {
     const { code } = confirmEmailSchema.parse(request.body);
     response.json({ user: await confirmEmail(context.db, getSession(response).user, code) });
   });
 
-  router.post('/auth/password', parseJsonBody(), async (request, response) => {
+  router.post('/auth/password', limitByIpAddress, parseJsonBody(), async (request, response) => {
     response.json({ user: await setPassword(context, getSession(response), setPasswordSchema.parse(request.body)) });
   });
 

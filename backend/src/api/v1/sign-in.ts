@@ -4,13 +4,14 @@ import {
   MAX_PASSWORD_LENGTH,
   newPasswordSchema,
 } from '@roadtally/domain/input/credentials';
-import { type RequestHandler, Router } from 'express';
+import { Router } from 'express';
 import { z } from 'zod';
 
 import type { AppContext } from '../../context';
 import { signInWithCode } from '../../services/auth/code-sign-in';
 import { sendEmailCode } from '../../services/auth/email-codes';
 import { signInWithPassword, signUpWithPassword } from '../../services/auth/passwords';
+import { createIpAddressLimit } from '../authentication';
 import { parseJsonBody } from '../body-parsers';
 
 const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });
@@ -20,10 +21,7 @@ const verifyCodeSchema = z.object({ email: emailSchema, code: emailCodeSchema })
 
 export function createSignInRouter(context: AppContext): Router {
   const router = Router();
-  const limitByIpAddress: RequestHandler = async (request, _response, next) => {
-    await context.rateLimiter.consume('signInsPerIpAddress', request.ip ?? 'unknown');
-    next();
-  };
+  const limitByIpAddress = createIpAddressLimit(context);
 
   router.post('/auth/sign-up', limitByIpAddress, parseJsonBody(), async (request, response) => {
     response.json(await signUpWithPassword(context, signUpSchema.parse(request.body)));

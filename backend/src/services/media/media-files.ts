@@ -10,6 +10,11 @@ import { ApiError } from '../../errors';
 import { createUnauthorizedError } from '../auth/sessions';
 import { validateImageOrPdf } from './file-validation';
 
+interface MediaFile {
+  mime: string;
+  content: Buffer;
+}
+
 async function isOwningRecordDeleted(db: Database, userId: string, fileId: string): Promise<boolean> {
   for (const entity of FILE_ENTITIES) {
     if ((await selectDeletedIds(db, entity, userId, [fileId])).length > 0) return true;
@@ -22,16 +27,12 @@ function throwStorageError({ logger }: AppContext, error: unknown): never {
   throw new ApiError(503, 'storage_unavailable', 'Media storage is unavailable. Retry later.');
 }
 
-/** Idempotent. The file may arrive before its record; a file for a deleted record is dropped. */
-export async function saveMediaFile(
+async function storeFile(
   context: AppContext,
   userId: string,
   fileId: string,
-  content: Buffer,
+  { mime, content }: MediaFile,
 ): Promise<void> {
-  const mime = await validateImageOrPdf(content);
-  await context.rateLimiter.consume('uploadsPerAccount', userId);
-
   await context.db.transaction(async (tx) => {
     // The lock orders this write before or after a concurrent record or account deletion.
     const lockedUsers = await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('share');
@@ -48,11 +49,25 @@ export async function saveMediaFile(
   });
 }
 
-export async function readMediaFile(
+/** Idempotent. The file may arrive before its record; a file for a deleted record is dropped. */
+export async function saveMediaFile(
   context: AppContext,
   userId: string,
   fileId: string,
-): Promise<{ mime: string; content: Buffer }> {
+  content: Buffer,
+): Promise<void> {
+  const mime = await validateImageOrPdf(content);
+  await context.rateLimiter.consume('uploadsPerAccount', userId);
+  try {
+    await storeFile(context, userId, fileId, { mime, content });
+  } catch (error) {
+    // Retries during a storage outage must not use up the daily limit.
+    await context.rateLimiter.refund('uploadsPerAccount', userId);
+    throw error;
+  }
+}
+
+export async function readMediaFile(context: AppContext, userId: string, fileId: string): Promise<MediaFile> {
   const [file] = await context.db
     .select()
     .from(mediaFiles)
