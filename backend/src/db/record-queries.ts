@@ -1,11 +1,20 @@
 import type { Entity, RecordOf } from '@roadtally/domain/records/entities';
-import { and, eq, getTableColumns, isNotNull, type SQL, sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
+import { and, eq, getTableColumns, isNotNull, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Database } from './client';
+import { defineEntityQueries } from './prepared-queries';
 import { RECORD_TABLES } from './record-tables';
 
-export function matchIds(entity: Entity, ids: string[]): SQL {
+// PostgreSQL plans an unnamed statement on every run. A plan cached for a small table would scan a large one.
+const UNNAMED_STATEMENT = '';
+
+function getRecordColumns(entity: Entity): Record<string, PgColumn> {
+  const { userId: _userId, syncVersion: _syncVersion, ...columns } = getTableColumns(RECORD_TABLES[entity]);
+  return columns;
+}
+
+export function matchIds(entity: Entity, ids: string[] | Placeholder): SQL {
   return sql`${RECORD_TABLES[entity].id} = any(${sql.param(ids)}::uuid[])`;
 }
 
@@ -17,12 +26,30 @@ export async function selectRecords<Name extends Entity>(
   condition?: SQL,
 ): Promise<RecordOf<Name>[]> {
   const table = RECORD_TABLES[entity as Entity];
-  const { userId: _userId, syncVersion: _syncVersion, ...fields } = getTableColumns(table);
   const records = await db
-    .select(fields)
+    .select(getRecordColumns(entity))
     .from(table)
     .where(and(eq(table.userId, userId), condition));
   return records as RecordOf<Name>[];
+}
+
+const SELECT_BY_IDS_QUERIES = defineEntityQueries((db, entity) => {
+  const table = RECORD_TABLES[entity];
+  return db
+    .select(getRecordColumns(entity))
+    .from(table)
+    .where(and(eq(table.userId, sql.placeholder('userId')), matchIds(entity, sql.placeholder('ids'))))
+    .prepare(UNNAMED_STATEMENT);
+});
+
+export async function selectRecordsByIds(
+  db: Database,
+  entity: Entity,
+  userId: string,
+  ids: string[],
+): Promise<RecordOf<Entity>[]> {
+  const records: object[] = await SELECT_BY_IDS_QUERIES[entity](db).execute({ userId, ids });
+  return records as RecordOf<Entity>[];
 }
 
 export async function selectDeletedIds(db: Database, entity: Entity, userId: string, ids: string[]): Promise<string[]> {
@@ -32,22 +59,4 @@ export async function selectDeletedIds(db: Database, entity: Entity, userId: str
     .from(table)
     .where(and(eq(table.userId, userId), matchIds(entity, ids), isNotNull(table.deletedAt)));
   return rows.map((row) => row.id);
-}
-
-/** Inserts or replaces `rows`. One JSON parameter is much faster to build and bind than a VALUES list. */
-export async function upsertRows(
-  db: Database,
-  entity: Entity,
-  rows: (RecordOf<Entity> & { userId: string; syncVersion: number })[],
-): Promise<void> {
-  const table = RECORD_TABLES[entity];
-  const columns = Object.entries(getTableColumns(table));
-  const columnDefinitions = columns.map(([field, column]) => `"${field}" ${column.getSQLType()}`).join(', ');
-  const columnNames = columns.map(([field]) => `"${toSnakeCase(field)}"`);
-  const assignments = columnNames.map((name) => `${name} = excluded.${name}`).join(', ');
-
-  await db.execute(sql`
-    insert into ${table} (${sql.raw(columnNames.join(', '))})
-    select * from json_to_recordset(${JSON.stringify(rows)}) as incoming(${sql.raw(columnDefinitions)})
-    on conflict (user_id, id) do update set ${sql.raw(assignments)}`);
 }

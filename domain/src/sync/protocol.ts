@@ -12,6 +12,11 @@ export function isFileEntity(entity: string): entity is FileEntity {
   return FILE_ENTITIES.some((fileEntity) => fileEntity === entity);
 }
 
+/** Only the server creates records of a pull-only entity. */
+export function isPullOnlyEntity(entity: Entity): boolean {
+  return entity === 'chatMessage';
+}
+
 export type Change = { [Name in Entity]: { entity: Name; record: RecordOf<Name> } }[Entity];
 
 export interface Rejection {
@@ -22,12 +27,16 @@ export interface Rejection {
 
 export interface PushResponse {
   rejected: Rejection[];
+  /** Absent when no record was valid. */
+  checkpoint?: string;
 }
 
 export interface PullResponse {
   changes: Change[];
   cursor: string;
   hasMore: boolean;
+  /** Sent back with the next call, which fails with `history_lost` when the server no longer has this state. */
+  checkpoint: string;
   /** Records after this page. Counted on the first page only, for the progress bar. */
   remainingCount?: number;
   isPro: boolean;

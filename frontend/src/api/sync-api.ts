@@ -7,6 +7,7 @@ import type { ApiClient } from './client';
 
 const pushResponseSchema = z.object({
   rejected: z.array(z.object({ entity: z.string(), id: z.string().nullable(), reason: z.string() })),
+  checkpoint: z.string().optional(),
 });
 
 const pullResponseSchema = z.object({
@@ -16,6 +17,7 @@ const pullResponseSchema = z.object({
     .transform((changes) => changes.filter((change) => isEntity(change.entity))),
   cursor: z.string(),
   hasMore: z.boolean(),
+  checkpoint: z.string(),
   remainingCount: z.number().optional(),
   isPro: z.boolean(),
   proExpiresAt: z.string().nullable(),
@@ -23,10 +25,19 @@ const pullResponseSchema = z.object({
   isOnboarded: z.boolean(),
 });
 
-export function sendChanges(api: ApiClient, changes: Change[], signal?: AbortSignal): Promise<PushResponse> {
-  return api.request({ method: 'POST', url: '/sync/push', data: { changes }, signal }, pushResponseSchema);
+export function sendChanges(
+  api: ApiClient,
+  data: { changes: Change[]; checkpoint: string | null },
+  signal?: AbortSignal,
+): Promise<PushResponse> {
+  return api.request({ method: 'POST', url: '/sync/push', data, signal }, pushResponseSchema);
 }
 
-export function fetchChanges(api: ApiClient, cursor: string | null, signal?: AbortSignal): Promise<PullResponse> {
-  return api.request({ url: '/sync/pull', params: { since: cursor ?? undefined }, signal }, pullResponseSchema);
+/** Null parameters are omitted from the URL. */
+export function fetchChanges(
+  api: ApiClient,
+  params: { since: string | null; checkpoint: string | null },
+  signal?: AbortSignal,
+): Promise<PullResponse> {
+  return api.request({ url: '/sync/pull', params, signal }, pullResponseSchema);
 }

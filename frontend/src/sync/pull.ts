@@ -11,13 +11,15 @@ import { outbox } from '@/db/schema/local';
 import type { Store } from '@/db/store';
 import type { Writer } from '@/db/writer';
 
+import { serverCheckpoint } from './checkpoint';
+
 export const pullCursor = defineLocalValue<string | null>('pullCursor', null);
 /** False until this phone has pulled the account's whole history once. */
 export const hasCompletedFirstPull = defineLocalValue('hasCompletedFirstPull', false);
 /** True between the pages of a pull, when related records may still be missing. */
 export const hasPendingPages = defineLocalValue('hasPendingPages', false);
 
-interface PullOptions {
+export interface PullOptions {
   signal?: AbortSignal;
   onPageApplied?: (page: PullResponse) => void;
 }
@@ -55,6 +57,7 @@ async function applyPage(writer: Writer, page: PullResponse): Promise<void> {
   for (const [entity, records] of groupByEntity(page.changes)) await applyRemoteRecords(writer, entity, records);
   await pullCursor.write(writer, page.cursor);
   if (page.hasMore !== (await hasPendingPages.read(writer.tx))) await hasPendingPages.write(writer, page.hasMore);
+  await serverCheckpoint.write(writer, page.checkpoint);
   if (!page.hasMore && !(await hasCompletedFirstPull.read(writer.tx))) await hasCompletedFirstPull.write(writer, true);
 }
 
@@ -64,11 +67,12 @@ export async function pullRemoteChanges(
   { signal, onPageApplied }: PullOptions = {},
 ): Promise<void> {
   let cursor = await pullCursor.read(store.db);
+  let checkpoint = await serverCheckpoint.read(store.db);
   let hasMore = true;
   while (hasMore) {
-    const page = await fetchChanges(api, cursor, signal);
+    const page = await fetchChanges(api, { since: cursor, checkpoint }, signal);
     await store.write((writer) => applyPage(writer, page));
     onPageApplied?.(page);
-    ({ cursor, hasMore } = page);
+    ({ cursor, checkpoint, hasMore } = page);
   }
 }

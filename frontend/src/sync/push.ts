@@ -1,4 +1,4 @@
-import { type Change, MAX_PUSH_BYTES, MAX_PUSH_CHANGES, type Rejection } from '@roadtally/domain/sync/protocol';
+import { type Change, MAX_PUSH_BYTES, MAX_PUSH_CHANGES, type PushResponse } from '@roadtally/domain/sync/protocol';
 import { isNull, type SQL, sql } from 'drizzle-orm';
 
 import type { ApiClient } from '@/api/client';
@@ -8,6 +8,8 @@ import { listRecordsWithTombstones } from '@/db/records';
 import { outbox } from '@/db/schema/local';
 import type { Store } from '@/db/store';
 import type { Writer } from '@/db/writer';
+
+import { serverCheckpoint } from './checkpoint';
 
 // Far below the server's limit, so that a batch completes within the timeout on a slow connection.
 const BATCH_CHARACTER_LIMIT = MAX_PUSH_BYTES / 32;
@@ -34,7 +36,11 @@ function matchSentVersions(changes: Change[]): SQL {
     (select value ->> 0, value ->> 1, value ->> 2 from json_each(${JSON.stringify(versions)}))`;
 }
 
-async function acknowledgeBatch(writer: Writer, changes: Change[], rejected: Rejection[]): Promise<void> {
+async function acknowledgeBatch(
+  writer: Writer,
+  changes: Change[],
+  { rejected, checkpoint }: PushResponse,
+): Promise<void> {
   const acceptedChanges: Change[] = [];
   for (const change of changes) {
     const rejection = rejected.find(({ entity, id }) => entity === change.entity && id === change.record.id);
@@ -46,13 +52,15 @@ async function acknowledgeBatch(writer: Writer, changes: Change[], rejected: Rej
         .where(matchSentVersions([change]));
   }
   await writer.tx.delete(outbox).where(matchSentVersions(acceptedChanges));
+  if (checkpoint !== undefined) await serverCheckpoint.write(writer, checkpoint);
   writer.markChanged('outbox');
 }
 
 /** Sends batches until only rejected entries remain in the outbox. */
 export async function pushOutbox(store: Store, api: ApiClient, signal?: AbortSignal): Promise<void> {
   for (let changes = await readBatch(store.db); changes.length > 0; changes = await readBatch(store.db)) {
-    const { rejected } = await sendChanges(api, changes, signal);
-    await store.write((writer) => acknowledgeBatch(writer, changes, rejected));
+    const checkpoint = await serverCheckpoint.read(store.db);
+    const response = await sendChanges(api, { changes, checkpoint }, signal);
+    await store.write((writer) => acknowledgeBatch(writer, changes, response));
   }
 }

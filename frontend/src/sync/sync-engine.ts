@@ -6,9 +6,8 @@ import { type ApiClient, ApiError, ConnectionError } from '@/api/client';
 import type { Store } from '@/db/store';
 import type { FileDirectory } from '@/device/files';
 
-import { pullRemoteChanges } from './pull';
-import { pushOutbox } from './push';
 import { createRetryingTask } from './retrying-task';
+import { syncRecords } from './sync-records';
 import { uploadQueuedFiles } from './uploads';
 
 // Lets the screen refresh first, and batches saves made in quick succession.
@@ -84,8 +83,7 @@ export function createSyncEngine({ store, api, directory, onUserReceived }: Sync
   );
   const recordTask = createRetryingTask((signal) =>
     reportOutcome('failure', async () => {
-      await pushOutbox(store, api, signal);
-      await pullRemoteChanges(store, api, { signal, onPageApplied: reportPage });
+      await syncRecords(store, api, { signal, onPageApplied: reportPage });
       uploadTask.trigger();
     }),
   );

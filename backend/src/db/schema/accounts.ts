@@ -1,4 +1,4 @@
-import { bigint, boolean, index, integer, pgTable, text, uuid, varchar } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, integer, pgTable, primaryKey, text, uuid, varchar } from 'drizzle-orm/pg-core';
 
 import { instant } from '../column-types';
 
@@ -9,10 +9,22 @@ export const users = pgTable('users', {
   isEmailConfirmed: boolean().notNull().default(false),
   isPro: boolean().notNull().default(false),
   proExpiresAt: instant(),
-  /** The highest `syncVersion` among this user's committed records. */
+  /** The upper bound of `syncVersion` among this user's committed records. */
   syncVersion: bigint({ mode: 'number' }).notNull().default(0),
   createdAt: instant().notNull(),
 });
+
+/** Every value that `users.syncVersion` has had. A restore from backup loses the newest ones. */
+export const syncCheckpoints = pgTable(
+  'sync_checkpoints',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    syncVersion: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.syncVersion] })],
+);
 
 export const sessions = pgTable(
   'sessions',

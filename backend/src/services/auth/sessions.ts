@@ -5,6 +5,7 @@ import { addDays } from 'date-fns/addDays';
 import { and, eq, gt, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client';
+import { definePreparedQuery } from '../../db/prepared-queries';
 import { sessions, users } from '../../db/schema/accounts';
 import { profiles } from '../../db/schema/ledger';
 import { ApiError } from '../../errors';
@@ -51,8 +52,8 @@ export async function createSession(db: Database, userId: string, method: Sessio
   return { token, user: await getUser(db, userId) };
 }
 
-export async function findSession(db: Database, token: string): Promise<Session | null> {
-  const [session] = await db
+const getSessionQuery = definePreparedQuery((db) =>
+  db
     .select({
       tokenHash: sessions.tokenHash,
       method: sessions.method,
@@ -64,9 +65,12 @@ export async function findSession(db: Database, token: string): Promise<Session 
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(profiles, eq(profiles.userId, users.id))
-    .where(and(eq(sessions.tokenHash, hashToken(token)), gt(sessions.expiresAt, sql`now()`)))
-    .prepare('find_session')
-    .execute();
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, sql`now()`)))
+    .prepare('find_session'),
+);
+
+export async function findSession(db: Database, token: string): Promise<Session | null> {
+  const [session] = await getSessionQuery(db).execute({ tokenHash: hashToken(token) });
   return session === undefined ? null : { ...session, user: applyProExpiry(session.user) };
 }
 

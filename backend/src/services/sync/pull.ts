@@ -1,9 +1,10 @@
 import { ENTITIES, type Entity } from '@roadtally/domain/records/entities';
 import { clearDeletedLinks } from '@roadtally/domain/sync/links';
 import type { Change, PullResponse } from '@roadtally/domain/sync/protocol';
-import { type SQL, sql } from 'drizzle-orm';
+import { and, count, gt, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client';
+import { definePreparedQuery } from '../../db/prepared-queries';
 import { selectDeletedIds, selectRecords } from '../../db/record-queries';
 import { RECORD_TABLES } from '../../db/record-tables';
 import type { Session } from '../auth/sessions';
@@ -24,32 +25,39 @@ interface PagePlan {
   hasMore: boolean;
 }
 
-function matchVersions(entity: Entity, { after, upTo }: VersionRange): SQL {
-  const { syncVersion } = RECORD_TABLES[entity];
-  return sql`${syncVersion} > ${after} and ${syncVersion} <= ${upTo}`;
-}
-
-/** A subquery of (entity, version) for the user's records in `range`, at most `limit` per table. */
-function selectVersions(userId: string, range: VersionRange, limit: number | null): SQL {
+/** A subquery of (entity, version) for a user's records in a version range, at most `limit` per table. */
+function selectVersions(limit: number | 'all'): SQL {
   const queries = ENTITIES.map((entity) => {
     const table = RECORD_TABLES[entity];
     return sql`(select ${entity}::text as entity, ${table.syncVersion} as version from ${table}
-      where ${table.userId} = ${userId} and ${matchVersions(entity, range)} order by version limit ${limit})`;
+      where ${table.userId} = ${sql.placeholder('userId')}
+        and ${table.syncVersion} > ${sql.placeholder('after')} and ${table.syncVersion} <= ${sql.placeholder('upTo')}
+      order by version limit ${sql.raw(String(limit))})`;
   });
   return sql`(${sql.join(queries, sql` union all `)}) as versions`;
 }
+
+const getPageVersionsQuery = definePreparedQuery((db) =>
+  db
+    .select({ entity: sql<Entity>`entity`, version: sql`version`.mapWith(Number) })
+    .from(selectVersions(PAGE_SIZE + 1))
+    .orderBy(sql`version`)
+    .limit(PAGE_SIZE + 1)
+    .prepare('list_page_versions'),
+);
+
+const getRecordCountQuery = definePreparedQuery((db) =>
+  db.select({ recordCount: count() }).from(selectVersions('all')).prepare('count_records'),
+);
 
 async function planPage(db: Database, userId: string, range: VersionRange): Promise<PagePlan> {
   const entities = new Set<Entity>();
   if (range.after >= range.upTo) return { entities, range, hasMore: false };
 
-  const { rows } = await db.execute<{ entity: Entity; version: string }>(
-    sql`select * from ${selectVersions(userId, range, PAGE_SIZE + 1)} order by version limit ${PAGE_SIZE + 1}`,
-  );
+  const rows = await getPageVersionsQuery(db).execute({ userId, ...range });
   let weight = 0;
   for (const { entity, version } of rows) {
-    if (weight >= PAGE_SIZE)
-      return { entities, range: { after: range.after, upTo: Number(version) - 1 }, hasMore: true };
+    if (weight >= PAGE_SIZE) return { entities, range: { after: range.after, upTo: version - 1 }, hasMore: true };
     entities.add(entity);
     weight += entity === 'shiftRoute' ? ROUTE_WEIGHT : 1;
   }
@@ -57,7 +65,9 @@ async function planPage(db: Database, userId: string, range: VersionRange): Prom
 }
 
 async function readChanges(db: Database, userId: string, entity: Entity, range: VersionRange): Promise<Change[]> {
-  const storedRecords = await selectRecords(db, entity, userId, matchVersions(entity, range));
+  const { syncVersion } = RECORD_TABLES[entity];
+  const isInRange = and(gt(syncVersion, range.after), lte(syncVersion, range.upTo));
+  const storedRecords = await selectRecords(db, entity, userId, isInRange);
   const records = await clearDeletedLinks(entity, storedRecords, (target, ids) =>
     selectDeletedIds(db, target, userId, ids),
   );
@@ -65,10 +75,8 @@ async function readChanges(db: Database, userId: string, entity: Entity, range: 
 }
 
 async function countRecords(db: Database, userId: string, range: VersionRange): Promise<number> {
-  const { rows } = await db.execute<{ count: string }>(
-    sql`select count(*) from ${selectVersions(userId, range, null)}`,
-  );
-  return Number(rows[0]?.count);
+  const [row] = await getRecordCountQuery(db).execute({ userId, ...range });
+  return row?.recordCount ?? 0;
 }
 
 /**
@@ -85,6 +93,7 @@ export async function pullChanges(db: Database, session: Session, since: number)
     changes: changeGroups.flat(),
     cursor: String(range.upTo),
     hasMore,
+    checkpoint: String(syncVersion),
     remainingCount: isFirstOfSeveralPages
       ? await countRecords(db, user.id, { after: range.upTo, upTo: syncVersion })
       : undefined,

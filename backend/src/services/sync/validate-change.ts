@@ -1,7 +1,7 @@
 import type { User } from '@roadtally/domain/records/account';
 import { describeIssue } from '@roadtally/domain/records/describe-issue';
 import { isEntity, RECORD_SCHEMAS } from '@roadtally/domain/records/entities';
-import type { Change, Rejection } from '@roadtally/domain/sync/protocol';
+import { type Change, isPullOnlyEntity, type Rejection } from '@roadtally/domain/sync/protocol';
 import { z } from 'zod';
 
 const envelopeSchema = z
@@ -12,12 +12,11 @@ function validateChange(input: unknown, user: Pick<User, 'id' | 'distanceUnit'>)
   const { entity, record } = envelopeSchema.parse(input);
   const id = typeof record.id === 'string' ? record.id : null;
   if (!isEntity(entity)) return { entity, id, reason: 'entity: Unknown entity' };
-  if (entity === 'chatMessage') return { entity, id, reason: 'entity: chatMessage is pull-only' };
+  if (isPullOnlyEntity(entity)) return { entity, id, reason: `entity: ${entity} is pull-only` };
 
-  const result = RECORD_SCHEMAS[entity].safeParse({
-    ...record,
-    odometerUnit: record.odometerUnit ?? user.distanceUnit,
-  });
+  // A null field is treated as absent, so that it takes its default.
+  const fields = Object.fromEntries(Object.entries(record).filter(([, value]) => value !== null));
+  const result = RECORD_SCHEMAS[entity].safeParse({ odometerUnit: user.distanceUnit, ...fields });
   if (!result.success) return { entity, id, reason: describeIssue(result.error) };
   if (entity === 'profile' && result.data.id !== user.id) return { entity, id, reason: "id: Must equal the user's id" };
   if (entity === 'profile' && result.data.deletedAt !== null)
