@@ -19,6 +19,8 @@ async function main(): Promise<void> {
   if (!parsedArguments.success) throw new StartupError(USAGE);
   const [action, email, lastDate] = parsedArguments.data;
   const proExpiresAt = lastDate === undefined ? null : `${lastDate}T23:59:59.999Z`;
+  if (proExpiresAt !== null && Date.parse(proExpiresAt) < Date.now())
+    throw new StartupError(`The last day of Pro, ${lastDate}, is in the past (UTC).`);
 
   const { db, pool } = await connectDatabase(readDatabaseUrl(process.env), createLogger());
   const isFound = await setProStatus(db, email, { isPro: action === 'grant', proExpiresAt }).finally(() => pool.end());
