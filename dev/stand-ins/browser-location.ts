@@ -1,7 +1,7 @@
 import type { Fix } from '@roadtally/domain/routes/fixes';
 import { create } from 'zustand';
 
-import type { FixHandler, LocationAccess, LocationTracker } from '@/device/location';
+import { allowsPreciseFixes, type FixHandler, type LocationAccess, type LocationTracker } from '@/device/location';
 
 import { generateDrive } from '../demo/synthetic-drive';
 
@@ -20,7 +20,11 @@ interface LocationSimulator {
 declare global {
   interface Window {
     /** Lets browser tests act as the phone's location service. */
-    locationSimulator: { deliverFixes: FixHandler; state: typeof useLocationSimulator };
+    locationSimulator: {
+      deliverFixes: FixHandler;
+      changeAccess: typeof changeLocationAccess;
+      state: typeof useLocationSimulator;
+    };
   }
 }
 
@@ -54,10 +58,9 @@ function startDriveTimer(deliverFixes: FixHandler): void {
 export const browserLocation: LocationTracker = {
   defineTask: (handler) => {
     async function deliverFixes(fixes: Fix[]): Promise<void> {
-      const hasPreciseAccess = getAccess() === 'granted' || getAccess() === 'whileUsing';
-      if (hasPreciseAccess && useLocationSimulator.getState().isUpdating) await handler(fixes);
+      if (allowsPreciseFixes(getAccess()) && useLocationSimulator.getState().isUpdating) await handler(fixes);
     }
-    window.locationSimulator = { deliverFixes, state: useLocationSimulator };
+    window.locationSimulator = { deliverFixes, changeAccess: changeLocationAccess, state: useLocationSimulator };
     startDriveTimer(deliverFixes);
   },
   getAccess: async () => getAccess(),

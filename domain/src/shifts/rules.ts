@@ -25,6 +25,10 @@ export function isLongDistance(readings: ShiftReadings): boolean {
   return (getEnteredDistance(readings) ?? 0) > LONG_DISTANCE;
 }
 
+export function isOpenGpsShift(shift: Shift): boolean {
+  return shift.status === 'open' && shift.mode === 'gps';
+}
+
 export function isLongShift({ startAt, endAt }: ShiftTimes, now: Date): boolean {
   const endTime = endAt === null ? now.getTime() : Date.parse(endAt);
   return endTime - Date.parse(startAt) > LONG_SHIFT_HOURS * millisecondsInHour;

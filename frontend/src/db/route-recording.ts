@@ -2,6 +2,7 @@ import type { Shift } from '@roadtally/domain/records/shifts';
 import { type Fix, isFixInShift } from '@roadtally/domain/routes/fixes';
 import { encodePath, measurePathM } from '@roadtally/domain/routes/geometry';
 import { reduceRoute, type RouteState } from '@roadtally/domain/routes/reducer';
+import { isOpenGpsShift } from '@roadtally/domain/shifts/rules';
 import { and, eq, gte, lte, sql } from 'drizzle-orm';
 
 import { defineLocalValue } from './local-values';
@@ -12,10 +13,6 @@ import type { Writer } from './writer';
 /** The shift that this phone records. Only the phone that started a GPS shift has it set. */
 export const recordingShiftId = defineLocalValue<string | null>('recordingShiftId', null);
 export const recordingState = defineLocalValue<RouteState | null>('recordingState', null);
-
-function isOpenGpsShift(shift: Shift): boolean {
-  return shift.status === 'open' && shift.mode === 'gps';
-}
 
 export async function startRecording(writer: Writer, shiftId: string): Promise<void> {
   await finishRecordingIfEnded(writer);

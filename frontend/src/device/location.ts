@@ -32,3 +32,8 @@ export function classifyLocationAccess({ isServiceEnabled, foreground, backgroun
   if (foreground.ios?.accuracy !== 'full' && foreground.android?.accuracy !== 'fine') return 'approximate';
   return background.granted ? 'granted' : 'whileUsing';
 }
+
+/** "While using" still yields part of a route, which is better than none. */
+export function allowsPreciseFixes(access: LocationAccess): boolean {
+  return access === 'granted' || access === 'whileUsing';
+}

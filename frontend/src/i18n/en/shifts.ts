@@ -9,6 +9,7 @@ export const shifts = {
   history: 'History',
   emptyTitle: 'No shifts yet',
   emptyMessage: 'Start one when you head out, and see what each hour and each trip really paid.',
+  emptyWhileOpen: 'This shift will be listed here when you end it.',
   startReading: 'Start reading',
   endReading: 'End reading',
   distance: 'Distance',

@@ -9,7 +9,7 @@ export const tracking = {
   signal: {
     searching: 'Looking for GPS…',
     receiving: 'Recording by GPS',
-    lost: 'Waiting for GPS signal',
+    lost: 'Not receiving GPS',
   },
   explanation: {
     title: 'Allow location for your shifts',

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { computeTotals } from '@roadtally/domain/totals/totals';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -90,7 +91,11 @@ function ShiftDetail({ shift, sums, transactions }: ShiftDetails): ReactNode {
         ) : (
           <ListCard>
             {transactions.map((transaction) => (
-              <TransactionRow key={transaction.id} transaction={transaction} />
+              <TransactionRow
+                key={transaction.id}
+                transaction={transaction}
+                showsDate={!isSameDay(transaction.date, shift.startAt)}
+              />
             ))}
           </ListCard>
         )}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { DistanceUnit } from '@roadtally/domain/records/fields';
 import type { Shift } from '@roadtally/domain/records/shifts';
+import { isOpenGpsShift } from '@roadtally/domain/shifts/rules';
 import { setHours } from 'date-fns/setHours';
 import { startOfYesterday } from 'date-fns/startOfYesterday';
 import type { ReactNode } from 'react';
@@ -87,9 +88,11 @@ function ShiftEditor({ defaultValues, shift }: ShiftEditorProps): ReactNode {
     >
       <ShiftTimeFields form={form} isNewShift={shift === undefined} />
       <ShiftSetupFields control={control} />
-      <FormField control={control} name="startOdometer">
-        {(field) => <ReadingField {...field} {...readingProps} label={t('shifts.startReading')} />}
-      </FormField>
+      {!(shift && isOpenGpsShift(shift)) && (
+        <FormField control={control} name="startOdometer">
+          {(field) => <ReadingField {...field} {...readingProps} label={t('shifts.startReading')} />}
+        </FormField>
+      )}
       {endAt !== null && (
         <FormField control={control} name="endOdometer">
           {(field) => <ReadingField {...field} {...readingProps} label={t('shifts.endReading')} />}

@@ -9,6 +9,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
 import { VirtualList } from '@/components/VirtualList';
 import { useToday } from '@/hooks/use-clock';
 import { useOpenShifts } from '@/hooks/use-open-shifts';
@@ -46,6 +47,7 @@ export function ShiftsScreen(): ReactNode {
         {history.data?.length === 0 && !openShift && (
           <EmptyState icon="speedometer-outline" title={t('shifts.emptyTitle')} message={t('shifts.emptyMessage')} />
         )}
+        {history.data?.length === 0 && openShift && <Text color="secondary">{t('shifts.emptyWhileOpen')}</Text>}
       </Section>
     </Stack>
   );

@@ -18,7 +18,7 @@ export function RouteCard({ shift }: { shift: Shift }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { RouteMap } = useDevice();
-  const isRecording = Boolean(useLiveRoute(shift.id));
+  const isRecording = Boolean(useLiveRoute(shift.id)) && shift.status === 'open';
   const polyline = usePolyline(shift.id);
   if (!polyline && !isRecording) return null;
   return (

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 
 import { recordingShiftId } from '@/db/route-recording';
 import { useDevice } from '@/device/device';
-import type { LocationTracker } from '@/device/location';
+import { allowsPreciseFixes, type LocationTracker } from '@/device/location';
 import { useOnForeground } from '@/hooks/use-clock';
 import { useLocalValue } from '@/hooks/use-local-value';
 import { i18n } from '@/i18n/i18n';
@@ -11,10 +11,8 @@ import { useAccount } from '@/session/account';
 import { startRouteReconciliation } from '../data/tracking-task';
 import { useLocationAccess } from '../hooks/use-location-access';
 
-/** "While using" still yields part of the route, which is better than none. */
 async function startUpdatesIfAllowed(location: LocationTracker): Promise<void> {
-  const access = await location.getAccess();
-  if (access !== 'granted' && access !== 'whileUsing') return;
+  if (!allowsPreciseFixes(await location.getAccess())) return;
   await location.startUpdates({
     title: i18n.t('tracking.notification.title'),
     body: i18n.t('tracking.notification.body'),

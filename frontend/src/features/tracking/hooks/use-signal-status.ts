@@ -1,9 +1,11 @@
 import type { Shift } from '@roadtally/domain/records/shifts';
 import { getSignalStatus, type SignalStatus } from '@roadtally/domain/routes/fixes';
 
+import { allowsPreciseFixes } from '@/device/location';
 import { useNow } from '@/hooks/use-clock';
 
 import { useLiveRoute } from './use-live-route';
+import { useLocationAccess } from './use-location-access';
 
 const REFRESH_INTERVAL_MS = 5000;
 
@@ -11,5 +13,8 @@ const REFRESH_INTERVAL_MS = 5000;
 export function useSignalStatus(shift: Shift): SignalStatus | null {
   const liveRoute = useLiveRoute(shift.id);
   const now = useNow(REFRESH_INTERVAL_MS);
-  return liveRoute ? getSignalStatus(liveRoute.lastFixTime, shift.startAt, now) : null;
+  const access = useLocationAccess();
+  if (!liveRoute) return null;
+  if (access !== undefined && !allowsPreciseFixes(access)) return 'lost';
+  return getSignalStatus(liveRoute.lastFixTime, shift.startAt, now);
 }
