@@ -1,7 +1,10 @@
 import type { Change } from '@roadtally/domain/sync/protocol';
 
+import { buildDemoGoals } from './demo-goals';
+import { buildDemoLimits } from './demo-limits';
 import type { DemoContext } from './demo-work';
 
-export function buildDemoPlanning(_context: DemoContext, _ledgerChanges: Change[]): Change[] {
-  return [];
+/** Builds limits and goals in every state, whatever the date. */
+export function buildDemoPlanning({ now }: DemoContext, ledgerChanges: Change[]): Change[] {
+  return [...buildDemoLimits(now, ledgerChanges), ...buildDemoGoals(now)];
 }

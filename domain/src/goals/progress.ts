@@ -32,6 +32,12 @@ export interface GoalProgress extends GoalBalance {
   schedule: GoalSchedule | null;
 }
 
+/** The weekly amount that saves `remainingMinor` by `dueDate`. A partial week counts as one. */
+export function computePerWeekMinor(remainingMinor: number, dueDate: string, now: Date): number {
+  const daysLeft = differenceInCalendarDays(parseCalendarDate(dueDate), now);
+  return Math.ceil(remainingMinor / Math.max(1, Math.ceil(daysLeft / daysInWeek)));
+}
+
 function getGoalSchedule(goal: SavingsGoal, dueDate: string, balance: GoalBalance, now: Date): GoalSchedule {
   const { savedMinor, openingMinor } = balance;
   const daysLeft = differenceInCalendarDays(parseCalendarDate(dueDate), now);
@@ -49,12 +55,11 @@ function getGoalSchedule(goal: SavingsGoal, dueDate: string, balance: GoalBalanc
     return computeLeadMinor(elapsedDays - (elapsedDays % daysInWeek)) < 0 ? 'behind' : 'onTrack';
   }
 
-  const weeksLeft = Math.max(1, Math.ceil(daysLeft / daysInWeek));
   return {
     pace: getPace(),
     dueDate,
     daysLeft,
-    perWeekMinor: Math.ceil((goal.targetMinor - savedMinor) / weeksLeft),
+    perWeekMinor: computePerWeekMinor(goal.targetMinor - savedMinor, dueDate, now),
     leadMinor: computeLeadMinor(Math.min(elapsedDays, totalDays)),
   };
 }
@@ -75,4 +80,9 @@ export function getGoalProgress(goal: SavingsGoal, balance: GoalBalance, now: Da
 /** An increase is always allowed, because withdrawals on two offline phones can leave `savedMinor` negative. */
 export function isOverdraft(savedMinor: number, changeMinor: number): boolean {
   return changeMinor < 0 && savedMinor + changeMinor < 0;
+}
+
+/** The sent-alert key of a goal's celebration. Each target is celebrated once. */
+export function getCelebrationKey({ id, targetMinor }: SavingsGoal): string {
+  return `goal:${id}:reached:${targetMinor}`;
 }

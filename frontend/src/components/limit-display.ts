@@ -9,8 +9,6 @@ import type { Tone } from '@/theme/colors';
 import { getCategoryIcon } from './catalog-options';
 import type { IconName } from './Icon';
 
-export const ALL_EXPENSES_ICON: IconName = 'wallet-outline';
-
 export const LIMIT_TONES: Record<LimitState, Tone> = {
   within: 'accent',
   near: 'warning',
@@ -24,7 +22,7 @@ export function getLimitName({ categoriesById }: Catalog, { categoryId }: LimitS
 }
 
 export function getLimitIcon({ categoriesById }: Catalog, { categoryId }: LimitScope): IconName {
-  return categoryId === null ? ALL_EXPENSES_ICON : getCategoryIcon(categoriesById[categoryId]);
+  return categoryId === null ? 'wallet-outline' : getCategoryIcon(categoriesById[categoryId]);
 }
 
 /** For example "$15.00 left" or "$5.00 over". */

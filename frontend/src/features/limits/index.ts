@@ -2,13 +2,14 @@ import './routes';
 
 import type { ScreenMap } from '@/navigation/routes';
 
-export const limitScreens = {} satisfies ScreenMap;
+import { LimitDetailScreen } from './screens/LimitDetailScreen';
+import { LimitEditorScreen } from './screens/LimitEditorScreen';
+import { LimitsAndGoalsScreen } from './screens/LimitsAndGoalsScreen';
 
-export function LimitImpactLine(_props: {
-  transactionId: string;
-  amountMinor: number | null;
-  categoryId: string | null;
-  date: string;
-}): null {
-  return null;
-}
+export { LimitImpactLine } from './components/LimitImpactLine';
+
+export const limitScreens = {
+  LimitsAndGoals: LimitsAndGoalsScreen,
+  LimitDetail: LimitDetailScreen,
+  LimitEditor: LimitEditorScreen,
+} satisfies ScreenMap;

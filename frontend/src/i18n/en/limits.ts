@@ -1,6 +1,6 @@
 export const limits = {
   screenTitle: 'Limits & Goals',
-  tabs: { label: 'Show', limits: 'Limits', goals: 'Goals' },
+  tabs: { label: 'Show', limits: 'Spending limits', goals: 'Savings goals' },
   add: 'Add limit',
   edit: 'Edit limit',
   delete: 'Delete limit',
@@ -13,8 +13,8 @@ export const limits = {
   emptyMessage:
     "Set a weekly or monthly amount for fuel, food or everything you spend. You'll see what's left as you go.",
   card: {
-    week: 'Weekly limit',
-    month: 'Monthly limit',
+    week: 'Weekly · alert at {{alertPercent}}',
+    month: 'Monthly · alert at {{alertPercent}}',
     spentOf: 'spent of {{limit}}',
     barLabel: '{{name}}: {{percent}} used, alert at {{alertPercent}}',
     left: 'Left',
@@ -28,8 +28,6 @@ export const limits = {
       month: '{{name}}: {{balance}} this month',
     },
     other: '{{name}}: {{balance}} for {{period}}',
-    withAmount: 'After this expense',
-    withoutAmount: 'Before this expense',
   },
   detail: {
     title: 'Limit',
@@ -50,7 +48,7 @@ export const limits = {
     noExpenses: 'Nothing spent yet. Expenses show here as you add them.',
     seeAll: 'See all {{total}}',
     earlier: { week: 'Earlier weeks', month: 'Earlier months' },
-    spentOfLimit: '{{spent}} of {{limit}}',
+    ofLimit: 'of {{limit}}',
     noLimit: 'No limit then',
   },
   editor: {
@@ -58,6 +56,7 @@ export const limits = {
     periods: { week: 'Weekly', month: 'Monthly' },
     category: 'Applies to',
     alertAt: 'Alert me at',
+    percentOfLimit: '% of the limit',
     alertHint: "You'll get one alert at {{amount}} and one at the limit.",
     alertHintAtLimit: "You'll get one alert, at the limit.",
     alertInvalid: 'Enter a whole number from 1 to 100.',
@@ -67,6 +66,7 @@ export const limits = {
     },
     recentTitle: 'What you spent: {{name}}',
     recentNone: 'Nothing recorded for this lately.',
+    recentMarker: 'The mark shows a limit of {{amount}}.',
     soFar: '{{period}} so far',
     keepsHistory: { week: 'Earlier weeks keep the limit they had.', month: 'Earlier months keep the limit they had.' },
     saved: 'Limit saved',
