@@ -9,8 +9,6 @@ import { subDays } from 'date-fns';
 import { buildChange } from './build-change';
 
 const LIMIT_AGE_DAYS = 100;
-// From this total up, rounding a limit to whole dollars cannot change its state.
-const MIN_SPENT_MINOR = 1400;
 
 interface DemoLimit {
   category: DefaultCategoryKey | null;
@@ -18,13 +16,15 @@ interface DemoLimit {
   /** The fraction of the limit that is spent at `now`. */
   usedFraction: number;
   earlierLimitMinor: number;
+  /** Large enough that rounding the limit to whole dollars cannot change its state. */
+  minSpentMinor: number;
 }
 
 const DEMO_LIMITS: DemoLimit[] = [
-  { category: null, period: 'month', usedFraction: 0.65, earlierLimitMinor: 80_000 },
-  { category: 'fuel', period: 'week', usedFraction: 0.87, earlierLimitMinor: 9000 },
-  { category: 'parking', period: 'month', usedFraction: 1, earlierLimitMinor: 2000 },
-  { category: 'food', period: 'week', usedFraction: 1.15, earlierLimitMinor: 2000 },
+  { category: null, period: 'month', usedFraction: 0.65, earlierLimitMinor: 75_000, minSpentMinor: 0 },
+  { category: 'fuel', period: 'week', usedFraction: 0.87, earlierLimitMinor: 9000, minSpentMinor: 3480 },
+  { category: 'parking', period: 'month', usedFraction: 1, earlierLimitMinor: 2000, minSpentMinor: 2500 },
+  { category: 'food', period: 'week', usedFraction: 1.15, earlierLimitMinor: 2000, minSpentMinor: 3460 },
 ];
 
 function buildDemoLimit(limit: DemoLimit, expenses: Transaction[], now: Date): Change[] {
@@ -36,10 +36,10 @@ function buildDemoLimit(limit: DemoLimit, expenses: Transaction[], now: Date): C
     .reduce((total, expense) => total + expense.amountMinor, 0);
 
   // Early in a period nothing may be spent yet, and then only an added expense can produce the state.
-  const spentMinor = Math.max(recordedMinor, MIN_SPENT_MINOR);
+  const spentMinor = Math.max(recordedMinor, limit.minSpentMinor);
   const date = new Date((period.start.getTime() + now.getTime()) / 2).toISOString();
   const addedExpenses =
-    categoryId !== null && spentMinor > recordedMinor
+    spentMinor > recordedMinor
       ? [buildChange('transaction', { type: 'expense', amountMinor: spentMinor - recordedMinor, categoryId, date })]
       : [];
 

@@ -65,6 +65,6 @@ export function getShiftSeries(shift: Shift): AlertSeries {
   return {
     subject: { kind: 'shift', itemId: shift.id, shift },
     savedAt: new Date(shift.updatedAt),
-    alerts: [{ key: `shift:${shift.id}`, dueAt: addHours(shift.startAt, LONG_SHIFT_HOURS) }],
+    alerts: [{ key: `shift:${shift.id}:${shift.startAt}`, dueAt: addHours(shift.startAt, LONG_SHIFT_HOURS) }],
   };
 }

@@ -11,13 +11,16 @@ const GOAL_DUE_SOON_DAYS = 7;
 const REASONS = [
   'documentPastDue',
   'documentImminent',
-  'limitExhausted',
+  'limitOver',
+  'limitReached',
   'goalPastDue',
   'limitNear',
   'documentDueSoon',
   'goalDueSoon',
   'goalBehind',
 ] as const;
+
+const LIMIT_REASONS = { near: 'limitNear', reached: 'limitReached', over: 'limitOver' } as const;
 
 type Reason<Kind extends string> = Extract<(typeof REASONS)[number], `${Kind}${string}`>;
 
@@ -31,7 +34,7 @@ export type AttentionItem = ReminderTarget & AttentionSubject & { rank: number }
 
 function listLimitItems(limit: LimitStatus): AttentionItem[] {
   if (limit.state === 'within') return [];
-  const reason = limit.state === 'near' ? 'limitNear' : 'limitExhausted';
+  const reason = LIMIT_REASONS[limit.state];
   return [{ kind: 'limit', itemId: limit.budget.id, limit, reason, rank: -limit.percent }];
 }
 

@@ -9,26 +9,24 @@ export const MAX_PENDING_COUNT = 60;
 // Weekly reminders never free their slot, so dated ones always keep this many.
 const RESERVED_DATED_COUNT = 30;
 
-export interface DeliveryHistory {
+interface DeliveryHistory {
   /** The alerts that any phone recorded as sent. */
   sentKeys: ReadonlySet<string>;
-  /** The alerts that this phone scheduled and that are no longer pending. */
-  firedKeys: ReadonlySet<string>;
   /** When this phone first planned for the account. */
   firstRunAt: Date;
 }
 
-export interface PlannerInput {
+interface PlannerInput {
   records: ReminderRecords;
   enabledKinds: readonly ReminderKind[];
   history: DeliveryHistory;
   now: Date;
 }
 
-export interface ReminderPlan {
+interface ReminderPlan {
   /** To show now. */
   immediate: Reminder[];
-  /** To record as sent: `immediate`, the alerts that those supersede, and alerts already delivered. */
+  /** To record as sent: `immediate`, the alerts that those supersede, and those a previous phone delivered. */
   keysToRecord: string[];
   /** Everything that should be pending in the operating system. */
   pending: Reminder[];
@@ -37,7 +35,7 @@ export interface ReminderPlan {
 function wasDelivered({ key, dueAt }: Alert, savedAt: Date, history: DeliveryHistory): boolean {
   // The phone that saved the record scheduled this alert, and may not have been opened since to record it.
   const wasDeliveredByPreviousPhone = savedAt < dueAt && dueAt < history.firstRunAt;
-  return history.sentKeys.has(key) || history.firedKeys.has(key) || wasDeliveredByPreviousPhone;
+  return history.sentKeys.has(key) || wasDeliveredByPreviousPhone;
 }
 
 function planImmediate({ subject, savedAt, alerts }: AlertSeries, history: DeliveryHistory, now: Date): Reminder[] {

@@ -1,41 +1,23 @@
+import { addDays } from 'date-fns/addDays';
+import { isSameYear } from 'date-fns/isSameYear';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
 
+import { useFormat } from '@/i18n/use-format';
 import { type Tone, TONES } from '@/theme/colors';
 import { useColors } from '@/theme/use-theme';
 
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
+import { FORECAST_DASHES, PLOT_HEIGHT, TrendPlot, type TrendSeries } from './TrendPlot';
 
-const PLOT_HEIGHT = 150;
-// Leaves room for the end marker at the edges.
-const INSET = 7;
-const FORECAST_DASHES = '1 6';
-
-export interface ChartPoint {
-  x: number;
-  y: number;
-}
-
-interface Series {
-  label: string;
-  points: ChartPoint[];
-}
-
-interface TrendChartProps {
+interface TrendChartProps extends TrendSeries {
   /** The chart's content in words, for screen readers. */
   description: string;
   tone: Tone;
-  actual: Series;
-  /** A dotted continuation of `actual`. */
-  forecast?: Series;
-  /** A horizontal line, such as a limit or a target. */
-  reference: { label: string; y: number };
-  /** The x axis runs from 0 to `maxX`. */
-  maxX: number;
-  startLabel: string;
-  endLabel: string;
+  /** The day that runs from x = 0 to x = 1. */
+  startDate: Date;
 }
 
 function LegendItem({ label, color, dashes }: { label: string; color: string; dashes?: string }): ReactNode {
@@ -60,63 +42,49 @@ function LegendItem({ label, color, dashes }: { label: string; color: string; da
   );
 }
 
-/** A running total against a reference line. Drawn in SVG because its points are unevenly spaced. */
-export function TrendChart({ actual, forecast, reference, maxX, ...props }: TrendChartProps): ReactNode {
+/** A running total against a reference line. Touching it reads out a day's total. */
+export function TrendChart({ description, tone, startDate, ...series }: TrendChartProps): ReactNode {
+  const { actual, forecast, reference, dayCount } = series;
   const colors = useColors();
+  const { formatDate, formatMoney } = useFormat();
   const [width, setWidth] = useState(0);
-  const color = colors[TONES[props.tone].fill];
-  const values = [0, reference.y, ...[...actual.points, ...(forecast?.points ?? [])].map(({ y }) => y)];
-  const [minY, maxY] = [Math.min(...values), Math.max(...values)];
+  const [touchedX, setTouchedX] = useState(Infinity);
+  const color = colors[TONES[tone].fill];
 
-  const scaleX = (x: number): number => INSET + (x / maxX) * (width - 2 * INSET);
-  const scaleY = (y: number): number => INSET + ((maxY - y) / (maxY - minY)) * (PLOT_HEIGHT - 2 * INSET);
-  const formatPoints = (points: ChartPoint[]): string =>
-    points.map(({ x, y }) => `${scaleX(x)},${scaleY(y)}`).join(' ');
-  const last = actual.points.at(-1) ?? { x: 0, y: 0 };
-  const stroke = {
-    fill: 'none',
-    stroke: color,
-    strokeWidth: 2.5,
-    strokeLinecap: 'round',
-    strokeLinejoin: 'round',
-  } as const;
+  const x = Math.min(touchedX, actual.points.at(-1)?.x ?? 1);
+  const selectedPoint = { x, y: actual.points.findLast((point) => point.x <= x)?.y ?? 0 };
+  const endDate = addDays(startDate, dayCount - 1);
+  const axisStyle = isSameYear(startDate, endDate) ? 'dayAndMonth' : 'date';
 
-  function renderRule(y: number, ruleColor: string): ReactNode {
-    return <Line x1={0} x2={width} y1={scaleY(y)} y2={scaleY(y)} stroke={ruleColor} strokeWidth={1.5} />;
+  function selectDay({ nativeEvent }: GestureResponderEvent): void {
+    setTouchedX(Math.max(1, Math.round((nativeEvent.locationX / width) * dayCount)));
   }
 
   return (
-    <Stack gap="sm" accessible role="img" aria-label={props.description}>
+    <Stack gap="sm" accessible role="img" aria-label={description}>
+      <Text variant="strong" testID="chart-readout">
+        {formatMoney(selectedPoint.y)}
+        <Text color="secondary">{` · ${formatDate(addDays(startDate, x - 1), 'weekdayAndDay')}`}</Text>
+      </Text>
       <View
-        style={{ height: PLOT_HEIGHT }}
+        // Touches must target this view, so that `locationX` is relative to it.
+        style={styles.plot}
         onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={selectDay}
+        onResponderMove={selectDay}
+        testID="chart-plot"
       >
-        {width > 0 && (
-          <Svg width={width} height={PLOT_HEIGHT}>
-            {renderRule(0, colors.border)}
-            {renderRule(reference.y, colors.secondary)}
-            <Polygon
-              points={formatPoints([{ x: 0, y: 0 }, ...actual.points, { x: last.x, y: 0 }])}
-              fill={color}
-              fillOpacity={0.14}
-            />
-            {forecast && (
-              <Polyline {...stroke} points={formatPoints(forecast.points)} strokeDasharray={FORECAST_DASHES} />
-            )}
-            <Polyline {...stroke} points={formatPoints(actual.points)} />
-            <Circle cx={scaleX(last.x)} cy={scaleY(last.y)} r={5.5} fill={color} stroke={colors.card} strokeWidth={2} />
-          </Svg>
-        )}
+        {width > 0 && <TrendPlot {...series} width={width} color={color} selectedPoint={selectedPoint} />}
       </View>
       <Row justify="space-between">
-        <Text variant="caption" color="secondary">
-          {props.startLabel}
-        </Text>
-        <Text variant="caption" color="secondary">
-          {props.endLabel}
-        </Text>
+        {[startDate, endDate].map((date, index) => (
+          <Text key={index} variant="caption" color="secondary">
+            {formatDate(date, axisStyle)}
+          </Text>
+        ))}
       </Row>
-      <Row wrap style={{ rowGap: 2 }}>
+      <Row wrap style={styles.legend}>
         <LegendItem label={actual.label} color={color} />
         {forecast && <LegendItem label={forecast.label} color={color} dashes={FORECAST_DASHES} />}
         <LegendItem label={reference.label} color={colors.secondary} />
@@ -124,3 +92,8 @@ export function TrendChart({ actual, forecast, reference, maxX, ...props }: Tren
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  plot: { height: PLOT_HEIGHT, pointerEvents: 'box-only' },
+  legend: { rowGap: 2 },
+});

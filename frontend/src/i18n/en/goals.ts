@@ -46,6 +46,7 @@ export const goals = {
     manage: 'Manage',
     reminder: 'Weekly reminder',
     reminderTime: 'Every {{weekday}} at {{time}}',
+    reminderOff: 'Off on this phone. Turn it on in Settings.',
     archive: 'Archive goal',
     archiveHint: 'Stops its reminders and keeps its history',
     archived: 'Goal archived',
@@ -82,7 +83,7 @@ export const goals = {
     overdraft: 'You can withdraw up to {{amount}}, which is what this goal holds.',
     uncoveredWithdrawals: 'That would leave less saved than you withdrew. Correct the withdrawals first.',
     deleteTitle: 'Delete this entry?',
-    deleteMessage: 'The goal will then hold {{amount}}.',
+    deleteMessage: "The {{amount}} from {{date}} is removed from this goal's history and total.",
     deleted: 'Entry deleted',
   },
   celebration: {

@@ -13,8 +13,9 @@ export const limits = {
   emptyMessage:
     "Set a weekly or monthly amount for fuel, food or everything you spend. You'll see what's left as you go.",
   card: {
-    week: 'Weekly · alert at {{alertPercent}}',
-    month: 'Monthly · alert at {{alertPercent}}',
+    week: 'Weekly limit',
+    month: 'Monthly limit',
+    alertAt: 'Alert at {{alertPercent}}',
     spentOf: 'spent of {{limit}}',
     barLabel: '{{name}}: {{percent}} used, alert at {{alertPercent}}',
     left: 'Left',
@@ -37,8 +38,8 @@ export const limits = {
     pace: 'At this pace',
     limitLine: 'Limit {{amount}}',
     projection: {
-      week: 'At this pace, the week ends at about {{total}}.',
-      month: 'At this pace, the month ends at about {{total}}.',
+      week: 'At this pace, the week ends at {{total}}.',
+      month: 'At this pace, the month ends at {{total}}.',
     },
     projectionOver: "That's {{amount}} over the limit.",
     projectionUnder: "That's {{amount}} under the limit.",

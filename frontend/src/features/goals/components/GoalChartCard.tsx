@@ -2,6 +2,7 @@ import type { GoalSchedule } from '@roadtally/domain/goals/progress';
 import { parseCalendarDate } from '@roadtally/domain/time/dates';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,16 +37,14 @@ export function GoalChartCard({ progress, history, today }: GoalDetails & { toda
   const { goal, savedMinor, schedule } = progress;
   const target = formatMoney(goal.targetMinor);
   const startDate = min([today, goal.createdAt, history[0]?.date ?? today]);
-  const getDayIndex = (date: Date | string): number => differenceInCalendarDays(date, startDate);
+  const getDayNumber = (date: Date | string): number => differenceInCalendarDays(date, startDate) + 1;
 
-  // A balance holds until the next entry, so each entry is a vertical step at the start of its day.
-  const steps = history.flatMap(({ date, amountMinor, balanceMinor }) => [
-    { x: getDayIndex(date), y: balanceMinor - amountMinor },
-    { x: getDayIndex(date), y: balanceMinor },
-  ]);
-  const currentPoint = { x: Math.max(getDayIndex(today), steps.at(-1)?.x ?? 0) + 1, y: savedMinor };
-  const dueX = schedule === null ? 0 : getDayIndex(parseCalendarDate(schedule.dueDate)) + 1;
-  const maxX = Math.max(currentPoint.x, dueX);
+  // A balance holds until the next entry, so each entry is a vertical step in the middle of its day.
+  const steps = history.flatMap(({ date, amountMinor, balanceMinor }) =>
+    [balanceMinor - amountMinor, balanceMinor].map((y) => ({ x: getDayNumber(date) - 0.5, y })),
+  );
+  const currentPoint = { x: getDayNumber(max([today, history.at(-1)?.date ?? today])), y: savedMinor };
+  const dueX = schedule === null ? 0 : getDayNumber(parseCalendarDate(schedule.dueDate));
   const forecast = { label: t('goals.detail.toDueDate'), points: [currentPoint, { x: dueX, y: goal.targetMinor }] };
 
   return (
@@ -63,9 +62,8 @@ export function GoalChartCard({ progress, history, today }: GoalDetails & { toda
         actual={{ label: t('goals.detail.saved'), points: [{ x: 0, y: 0 }, ...steps, currentPoint] }}
         forecast={dueX > currentPoint.x ? forecast : undefined}
         reference={{ label: t('goals.detail.targetLine', { amount: target }), y: goal.targetMinor }}
-        maxX={maxX}
-        startLabel={formatDate(startDate)}
-        endLabel={formatDate(addDays(startDate, maxX - 1))}
+        startDate={startDate}
+        dayCount={Math.max(currentPoint.x, dueX)}
       />
       {schedule && (
         <>

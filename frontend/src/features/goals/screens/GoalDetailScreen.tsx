@@ -15,15 +15,14 @@ import { Row } from '@/components/Stack';
 import { GOAL_TOPICS } from '@/db/goals';
 import { useToday } from '@/hooks/use-clock';
 import { useStoreQuery } from '@/hooks/use-store-query';
-import { useFormat } from '@/i18n/use-format';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { GoalCard } from '../components/GoalCard';
 import { GoalCelebration } from '../components/GoalCelebration';
 import { GoalChartCard } from '../components/GoalChartCard';
 import { GoalHistory } from '../components/GoalHistory';
+import { GoalReminderRow } from '../components/GoalReminderRow';
 import { type GoalDetails, readGoalDetails } from '../data/goal-queries';
-import { formatHour, formatWeekday } from '../data/reminder-time';
 import { useDeleteGoal, useSetGoalStatus } from '../hooks/use-goal-actions';
 
 function ContributionButtons({ progress: { goal, savedMinor } }: { progress: GoalProgress }): ReactNode {
@@ -52,7 +51,6 @@ function ContributionButtons({ progress: { goal, savedMinor } }: { progress: Goa
 function GoalDetail({ progress, history, today }: GoalDetails & { today: Date }): ReactNode {
   const { goal, status } = progress;
   const { t } = useTranslation();
-  const format = useFormat();
   const navigation = useNavigation();
   const statusChange = useSetGoalStatus(goal.id);
   const deletion = useDeleteGoal(goal);
@@ -79,17 +77,7 @@ function GoalDetail({ progress, history, today }: GoalDetails & { today: Date })
       <GoalHistory progress={progress} history={history} />
       <Section title={t('goals.detail.manage')}>
         <ListCard>
-          {status === 'active' && (
-            <ListRow
-              title={t('goals.detail.reminder')}
-              subtitle={t('goals.detail.reminderTime', {
-                weekday: formatWeekday(format, goal.reminderWeekday),
-                time: formatHour(format, goal.reminderHour),
-              })}
-              leading={<IconTile name="notifications-outline" />}
-              onPress={openEditor}
-            />
-          )}
+          {status === 'active' && <GoalReminderRow goal={goal} />}
           {status !== 'archived' && (
             <ListRow
               title={t('goals.detail.archive')}

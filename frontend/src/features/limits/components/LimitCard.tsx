@@ -11,7 +11,7 @@ import { useFormat } from '@/i18n/use-format';
 /** Without `onPress`, the card heads the detail screen, whose title already names the limit. */
 export function LimitCard({ limit, onPress }: { limit: LimitStatus; onPress?: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney, formatNumber, formatPercent, formatPeriod } = useFormat();
+  const { formatMoney, formatNumber, formatPercent } = useFormat();
   const catalog = useCatalog();
   const { budget, state, percent, remainingMinor } = limit;
   const name = getLimitName(catalog, budget);
@@ -20,8 +20,8 @@ export function LimitCard({ limit, onPress }: { limit: LimitStatus; onPress?: ()
   return (
     <ProgressCard
       icon={getLimitIcon(catalog, budget)}
-      title={onPress ? name : formatPeriod(limit.period)}
-      subtitle={t(`limits.card.${budget.period}`, { alertPercent })}
+      title={onPress ? name : t(`periods.${budget.period}.current`)}
+      subtitle={onPress ? t(`limits.card.${budget.period}`) : t('limits.card.alertAt', { alertPercent })}
       stateLabel={t(`limits.states.${state}`)}
       tone={LIMIT_TONES[state]}
       amount={formatMoney(limit.spentMinor)}

@@ -1,6 +1,5 @@
 import { FIRST_PROJECTION_DAY, type LimitStatus } from '@roadtally/domain/limits/status';
 import { computeRunningTotals } from '@roadtally/domain/money/running-totals';
-import { getLastDay } from '@roadtally/domain/time/periods';
 import { addDays } from 'date-fns/addDays';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +39,7 @@ function ProjectionText({ limit }: { limit: LimitStatus }): ReactNode {
 
 export function LimitChartCard({ limit, dailyMinor }: Pick<LimitDetails, 'limit' | 'dailyMinor'>): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney, formatDate, formatPeriod } = useFormat();
+  const { formatMoney, formatPeriod } = useFormat();
   const { period, spentMinor, limitMinor, projectedMinor } = limit;
   const dayCount = dailyMinor.length;
   // An expense can be dated tomorrow, so the line can extend past today.
@@ -70,9 +69,8 @@ export function LimitChartCard({ limit, dailyMinor }: Pick<LimitDetails, 'limit'
         actual={{ label: t('limits.detail.spent'), points }}
         forecast={forecast}
         reference={{ label: t('limits.detail.limitLine', { amount: formatMoney(limitMinor) }), y: limitMinor }}
-        maxX={dayCount}
-        startLabel={formatDate(period.start, 'dayAndMonth')}
-        endLabel={formatDate(getLastDay(period), 'dayAndMonth')}
+        startDate={period.start}
+        dayCount={dayCount}
       />
       <Divider />
       <ProjectionText limit={limit} />

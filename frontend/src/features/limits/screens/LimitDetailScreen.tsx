@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
 import { requestConfirmation } from '@/components/ConfirmationHost';
 import { IconButton } from '@/components/IconButton';
@@ -59,15 +58,15 @@ function LimitDetail({ details, today }: { details: LimitDetails; today: Date })
     <Screen
       title={getLimitName(catalog, budget)}
       headerActions={
-        <IconButton icon="trash-outline" color="danger" label={t('limits.delete')} onPress={deletion.run} />
-      }
-      footer={
-        <Button
-          variant="secondary"
-          icon="create-outline"
-          label={t('limits.edit')}
-          onPress={() => navigation.navigate('LimitEditor', { budgetId: budget.id })}
-        />
+        <>
+          <IconButton
+            icon="create-outline"
+            color="accent"
+            label={t('limits.edit')}
+            onPress={() => navigation.navigate('LimitEditor', { budgetId: budget.id })}
+          />
+          <IconButton icon="trash-outline" color="danger" label={t('limits.delete')} onPress={deletion.run} />
+        </>
       }
     >
       <LimitCard limit={limit} />
@@ -81,7 +80,7 @@ function LimitDetail({ details, today }: { details: LimitDetails; today: Date })
         ) : (
           <ListCard>
             {latestExpenses.map((expense) => (
-              <TransactionRow key={expense.id} transaction={expense} dateStyle="weekdayAndDay" />
+              <TransactionRow key={expense.id} transaction={expense} showsDate />
             ))}
           </ListCard>
         )}

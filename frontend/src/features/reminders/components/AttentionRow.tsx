@@ -2,7 +2,7 @@ import type { AttentionItem } from '@roadtally/domain/reminders/attention';
 import type { ReactNode } from 'react';
 
 import { type IconName, IconTile } from '@/components/Icon';
-import { formatLimitBalance, getLimitIcon, getLimitName, LIMIT_TONES } from '@/components/limit-display';
+import { getLimitIcon, getLimitName, LIMIT_TONES } from '@/components/limit-display';
 import { ListRow } from '@/components/ListRow';
 import type { Catalog } from '@/db/catalog';
 import { useCatalog } from '@/hooks/use-catalog';
@@ -23,12 +23,12 @@ interface RowContent {
 function getRowContent(item: AttentionItem, catalog: Catalog, format: Format): RowContent {
   switch (item.kind) {
     case 'limit': {
-      const { budget, state } = item.limit;
+      const { budget, state, remainingMinor } = item.limit;
       return {
         title: getLimitName(catalog, budget),
-        subtitle: i18n.t(`reminders.attention.limit.${budget.period}`, {
-          state: i18n.t(`limits.states.${state}`),
-          balance: formatLimitBalance(format, item.limit),
+        subtitle: i18n.t(`reminders.attention.${item.reason}`, {
+          amount: format.formatMoney(Math.abs(remainingMinor)),
+          period: i18n.t(`reminders.attention.periods.${budget.period}`),
         }),
         icon: getLimitIcon(catalog, budget),
         tone: LIMIT_TONES[state],

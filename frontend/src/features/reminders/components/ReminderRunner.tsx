@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { AppState } from 'react-native';
 
 import { useDevice } from '@/device/device';
-import { useOnForeground, useToday } from '@/hooks/use-clock';
+import { useCatalog } from '@/hooks/use-catalog';
+import { useToday } from '@/hooks/use-clock';
 import { useFormat } from '@/i18n/use-format';
 import { useAccount } from '@/session/account';
 import { createRetryingTask, type RetryingTask } from '@/sync/retrying-task';
@@ -16,13 +18,22 @@ const RECONCILE_DELAY_MS = 150;
 function useReconciler(): void {
   const { store } = useAccount();
   const { notifications } = useDevice();
-  const { locale } = useFormat();
+  const format = useFormat();
+  const catalog = useCatalog();
   const permission = useNotificationPermission();
   const todayTime = useToday().getTime();
   const taskRef = useRef<RetryingTask>(null);
 
+  const reconcile = useEffectEvent((signal: AbortSignal) =>
+    reconcileNotifications({ store, notifications, catalog, format, signal }).catch((error: unknown) => {
+      // Sign-out closes the store during a run, which is not a fault.
+      if (!signal.aborted) console.error(error);
+      throw error;
+    }),
+  );
+
   useEffect(() => {
-    const task = createRetryingTask((signal) => reconcileNotifications({ store, notifications, locale, signal }));
+    const task = createRetryingTask((signal) => reconcile(signal));
     taskRef.current = task;
     let timer: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = store.subscribe(({ topics }) => {
@@ -30,17 +41,19 @@ function useReconciler(): void {
       clearTimeout(timer);
       timer = setTimeout(task.trigger, RECONCILE_DELAY_MS);
     });
+    // Timers pause in the background, so leaving the app right after a save also starts a run.
+    const appStateSubscription = AppState.addEventListener('change', task.trigger);
     return () => {
       unsubscribe();
+      appStateSubscription.remove();
       clearTimeout(timer);
       void task.stop();
     };
-  }, [store, notifications, locale]);
+  }, [store]);
 
   useEffect(() => {
     if (permission !== undefined) taskRef.current?.trigger();
-  }, [permission, todayTime, locale]);
-  useOnForeground(() => taskRef.current?.trigger());
+  }, [permission, todayTime, format.locale, format.currency]);
 }
 
 function useNotificationTaps(): void {

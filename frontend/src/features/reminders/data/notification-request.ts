@@ -12,7 +12,7 @@ import { i18n } from '@/i18n/i18n';
 
 type NotificationText = Pick<NotificationRequest, 'title' | 'body'>;
 
-interface TextContext {
+export interface TextContext {
   catalog: Catalog;
   format: Format;
 }
