@@ -100,6 +100,15 @@ describe('the open-shift reminder', () => {
     expect(listDeliveriesUntil(phone, '2027-03-20T00:00')).toEqual(['03-14 15:00 Your shift is still open']);
   });
 
+  test('is scheduled again after a mistyped start is corrected', async () => {
+    const phone = await openReminderHarness(START);
+    const shift = buildShift({ startAt: addDays(phone.clock.now, -1).toISOString() });
+    await phone.saveChanges(shift);
+    await phone.store.write((writer) => writer.update('shift', shift.record.id, { startAt: writer.now.toISOString() }));
+    await phone.reconcile();
+    expect(listDeliveriesUntil(phone, '2027-03-20T00:00').at(-1)).toBe('03-11 04:00 Your shift is still open');
+  });
+
   test('is canceled when the shift ends', async () => {
     const phone = await openReminderHarness(START);
     const shift = buildShift({ startAt: phone.clock.now.toISOString() });
@@ -169,7 +178,7 @@ describe('the reconciler', () => {
     const expiryDates = Array.from({ length: 50 }, (_item, index) => addDays(phone.clock.now, 70 - index));
     await phone.saveChanges(buildGoal(), ...expiryDates.map((date) => buildInsurance(formatCalendarDate(date))));
     expect(await phone.notifications.listPending()).toHaveLength(MAX_PENDING_COUNT);
-    await reconcileDaily(phone, 30);
+    await reconcileDaily(phone, 40);
     const deliveries = listDeliveriesUntil(phone, '2027-06-01T00:00');
     expect(deliveries.filter((delivery) => delivery.includes('09:00 Insurance'))).toHaveLength(100);
   });
