@@ -30,7 +30,7 @@ export const INITIAL_CENTER_STATE: NotificationCenterState = {
   tappedTarget: null,
 };
 
-export interface NotificationCenter extends Notifications {
+interface NotificationCenter extends Notifications {
   /** Delivers every pending notification whose time has come. */
   deliverDue: () => void;
 }

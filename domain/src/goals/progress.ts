@@ -5,7 +5,7 @@ import { computeWholePercent } from '../money/percent';
 import type { SavingsGoal } from '../records/planning';
 import { parseCalendarDate } from '../time/dates';
 
-export interface GoalBalance {
+interface GoalBalance {
   /** The sum of all contributions and withdrawals. */
   savedMinor: number;
   /** The part of `savedMinor` dated at or before the goal's creation. */

@@ -1,6 +1,5 @@
 import type { GoalSchedule } from '@roadtally/domain/goals/progress';
 import { parseCalendarDate } from '@roadtally/domain/time/dates';
-import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
@@ -16,14 +15,15 @@ import { useFormat } from '@/i18n/use-format';
 import type { GoalDetails } from '../data/goal-queries';
 import { getGoalState, GOAL_TONES } from './goal-display';
 
-function ScheduleText({ schedule }: { schedule: GoalSchedule }): ReactNode {
+function ScheduleText({ schedule, remainingMinor }: { schedule: GoalSchedule; remainingMinor: number }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatDate } = useFormat();
-  const values = { amount: formatMoney(schedule.perWeekMinor), date: formatDate(schedule.dueDate) };
-  if (schedule.pace === 'pastDue') return <Text variant="strong">{t('goals.detail.pastDue', values)}</Text>;
+  const date = formatDate(schedule.dueDate);
+  if (schedule.pace === 'pastDue')
+    return <Text variant="strong">{t('goals.detail.pastDue', { date, amount: formatMoney(remainingMinor) })}</Text>;
   return (
     <Stack gap="none">
-      <Text variant="strong">{t('goals.detail.perWeek', values)}</Text>
+      <Text variant="strong">{t('goals.detail.perWeek', { date, amount: formatMoney(schedule.perWeekMinor) })}</Text>
       <Text color="secondary">
         {t(`goals.detail.pace.${schedule.pace}`, { amount: formatMoney(Math.abs(schedule.leadMinor)) })}
       </Text>
@@ -68,7 +68,7 @@ export function GoalChartCard({ progress, history, today }: GoalDetails & { toda
       {schedule && (
         <>
           <Divider />
-          <ScheduleText schedule={schedule} />
+          <ScheduleText schedule={schedule} remainingMinor={progress.remainingMinor} />
         </>
       )}
     </Card>

@@ -1,5 +1,6 @@
 import { computePerWeekMinor } from '@roadtally/domain/goals/progress';
 import { parseAmount } from '@roadtally/domain/input/amount';
+import { formatCalendarDate } from '@roadtally/domain/time/dates';
 import type { ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +42,7 @@ export function DueDateField({ control, savedMinor, today }: DueDateFieldProps):
   function getHint(dueDate: string | null): string | undefined {
     if (dueDate === null) return t('common.optional');
     const remainingMinor = parseOrZero(target) - parseOrZero(opening) - savedMinor;
-    if (remainingMinor <= 0) return undefined;
+    if (remainingMinor <= 0 || dueDate < formatCalendarDate(today)) return undefined;
     return t('goals.editor.perWeekHint', {
       amount: format.formatMoney(computePerWeekMinor(remainingMinor, dueDate, today)),
     });
