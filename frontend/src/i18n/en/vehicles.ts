@@ -14,6 +14,8 @@ export const vehicles = {
   yearInvalid: 'Enter a four-digit year, like 2021.',
   plate: 'Plate',
   odometer: 'Odometer',
+  lastService: 'Last service',
+  noService: 'None yet',
   odometerUnit: 'Odometer unit',
   odometerUnitHint: "The unit on your dashboard. Changing it doesn't convert the readings you entered.",
   deletion: {
@@ -23,7 +25,7 @@ export const vehicles = {
     documentCount_one: '{{count}} document',
     documentCount_other: '{{count}} documents',
     removed: 'This also deletes its {{items}} and any photos on them.',
-    kept: 'Its shifts, income and expenses stay, service costs included, with no vehicle.',
+    kept: 'Its shifts, income and expenses are kept, service costs included.',
   },
 } as const;
 
@@ -37,8 +39,9 @@ export const maintenance = {
   deleted: 'Service deleted',
   empty: 'No services yet. Add an oil change or a repair, and its cost goes into your Ledger.',
   serviceTypePlaceholder: 'Oil change, tyres, brakes',
+  date: 'Date',
   cost: 'Cost',
-  costHint: 'Optional. It goes into your Ledger as one expense, so there is no need to add it there.',
+  costHint: 'Optional. It is added to your Ledger as an expense.',
   openExpense: 'Expense in your Ledger',
   openExpenseHint: 'Counted once. A change here or there updates both.',
   deleteTitle: 'Delete this service?',

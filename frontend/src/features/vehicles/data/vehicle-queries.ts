@@ -1,10 +1,10 @@
 import type { DocumentRecord, MaintenanceRecord, Vehicle } from '@roadtally/domain/records/vehicles';
-import { eq, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, max, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { getCurrentOdometer } from '@/db/odometer';
 import { findRecord, listRecords } from '@/db/records';
-import { documentRecords } from '@/db/schema/vehicles';
+import { documentRecords, maintenanceRecords } from '@/db/schema/vehicles';
 
 import { listVehicleMaintenance } from './maintenance-queries';
 
@@ -12,6 +12,7 @@ export interface VehicleSummary {
   vehicle: Vehicle;
   /** The derived current reading, in the vehicle's unit. */
   odometer: number | null;
+  lastServiceAt: string | null;
 }
 
 export interface VehicleDetails extends VehicleSummary {
@@ -20,7 +21,14 @@ export interface VehicleDetails extends VehicleSummary {
 }
 
 async function summarizeVehicle(db: Database, vehicle: Vehicle): Promise<VehicleSummary> {
-  return { vehicle, odometer: await getCurrentOdometer(db, vehicle, vehicle.odometerUnit) };
+  const [odometer, [lastService]] = await Promise.all([
+    getCurrentOdometer(db, vehicle, vehicle.odometerUnit),
+    db
+      .select({ date: max(maintenanceRecords.date) })
+      .from(maintenanceRecords)
+      .where(and(isNull(maintenanceRecords.deletedAt), eq(maintenanceRecords.vehicleId, vehicle.id))),
+  ]);
+  return { vehicle, odometer, lastServiceAt: lastService?.date ?? null };
 }
 
 /** Earliest expiry first. */

@@ -52,7 +52,7 @@ function MaintenanceDetail({ record, vehicle }: MaintenanceDetails): ReactNode {
           )}
         </Stack>
         <Divider />
-        <DetailRow label={t('terms.dateTime')} value={format.formatDateTime(record.date)} />
+        <DetailRow label={t('maintenance.date')} value={format.formatDate(record.date)} />
         <DetailRow label={t('terms.vehicle')} value={vehicle.name} />
         <DetailRow label={t('vehicles.odometer')} value={format.formatReading(record.odometer, vehicle.odometerUnit)} />
         {record.note !== '' && (

@@ -27,9 +27,10 @@ function describeDeletion(serviceCount: number, documentCount: number): string {
   return `${i18n.t('vehicles.deletion.removed', { items: items.join(', ') })} ${keptMessage}`;
 }
 
-function VehicleDetail({ vehicle, odometer, documents, maintenance }: VehicleDetails): ReactNode {
+function VehicleDetail({ documents, maintenance, ...summary }: VehicleDetails): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { vehicle } = summary;
   const vehicleId = vehicle.id;
 
   const headerActions = (
@@ -61,7 +62,7 @@ function VehicleDetail({ vehicle, odometer, documents, maintenance }: VehicleDet
 
   return (
     <Screen title={t('terms.vehicle')} headerActions={headerActions} footer={footer}>
-      <VehicleCard vehicle={vehicle} odometer={odometer} />
+      <VehicleCard {...summary} />
       <DocumentsSection documents={documents} />
       <MaintenanceSection records={maintenance} unit={vehicle.odometerUnit} />
     </Screen>
