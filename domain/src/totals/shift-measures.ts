@@ -20,7 +20,8 @@ export function getShiftDistanceM(shift: ShiftDistanceFields): number | null {
 export function sumDistanceM(shifts: readonly ShiftDistanceFields[]): number | null {
   const distances = shifts.flatMap((shift) => getShiftDistanceM(shift) ?? []);
   if (shifts.length > 0 && distances.length === 0) return null;
-  return distances.reduce((sum, distance) => sum + distance, 0);
+  // Floating-point sums depend on their order, and the phone and the server read shifts in different orders.
+  return distances.sort((left, right) => left - right).reduce((sum, distance) => sum + distance, 0);
 }
 
 /** Overlapping time counts once, and an open shift counts until `now`. */
