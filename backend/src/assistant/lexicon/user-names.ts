@@ -1,0 +1,119 @@
+import { type DefaultCategoryKey, getDefaultCategoryId } from '@roadtally/domain/records/default-categories';
+import type { CategoryKind } from '@roadtally/domain/records/ledger';
+
+import type { NamedIds } from '../query';
+import { normalizeText } from '../text/normalize';
+import { LEXICON } from './lexicon';
+import { expandPhraseList } from './phrase-list';
+
+interface NamedRecord {
+  id: string;
+  name: string;
+}
+
+export interface UserNames {
+  platforms: NamedRecord[];
+  categories: (NamedRecord & { kind: CategoryKind })[];
+  goals: NamedRecord[];
+}
+
+export const NAME_TYPES = ['platform', 'category', 'goal'] as const;
+export type NameType = (typeof NAME_TYPES)[number];
+export type NameIndex = Record<NameType, Map<string, NamedIds>>;
+
+const PLATFORM_NICKNAMES = new Map([
+  ['doordash', 'door dash, dd, dash, dashing, doordashing'],
+  ['ubereats', 'uber eats, uber eat, eats, ue'],
+  ['uber', 'ubering'],
+  ['lyft', 'lift'],
+  ['grubhub', 'grub hub, gh'],
+  ['instacart', 'insta cart, insta, ic'],
+  ['amazonflex', 'amazon, flex'],
+  ['deliveroo', 'roo'],
+  ['justeat', 'just eats'],
+]);
+
+const CATEGORY_SYNONYMS: [DefaultCategoryKey, string][] = [
+  [
+    'fuel',
+    'fuel, gas, gasoline, petrol, diesel, (fill|filled|filling) (up|ups), (fill|filled|filling) (up|) (the|my) (tank|car), fillup, fillups, the pump, refueling',
+  ],
+  ['charging', '(ev|) charging'],
+  ['food', 'food, meals, eating out, food and (drink|drinks)'],
+  ['tolls', 'toll, tolls, toll (fees|roads|charges)'],
+  ['parking', 'parking (fees|charges|)'],
+  ['maintenance', '(car|vehicle|bike|) (maintenance|repairs|repair|servicing|upkeep)'],
+  ['phone', '(cell|mobile|) phone (plan|contract|), cellphone, mobile'],
+  ['insurance', '(car|vehicle|auto|) insurance'],
+  ['fees', 'fees'],
+  ['other', 'misc, miscellaneous'],
+];
+
+const GENERIC_GOAL_WORDS = /\b(?:a|the|my|new|for|fund|goal|savings|pot|money|set aside)\b/g;
+const NAME_LIST_FORMAT = new Intl.ListFormat('en-GB');
+
+export function mergeNames(items: NamedIds[]): NamedIds {
+  return {
+    name: NAME_LIST_FORMAT.format(new Set(items.map((item) => item.name))),
+    ids: [...new Set(items.flatMap((item) => item.ids))],
+  };
+}
+
+function listSpellings(name: string): string[] {
+  const phrase = normalizeText(name);
+  const otherNumber = phrase.endsWith('s') ? phrase.slice(0, -1) : `${phrase}s`;
+  return [phrase, otherNumber, phrase.replaceAll(' ', ''), normalizeText(name.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'))];
+}
+
+function indexPhrases<Item extends NamedRecord>(
+  records: Item[],
+  listPhrases: (record: Item) => string[],
+): Map<string, NamedIds> {
+  const index = new Map<string, NamedIds>();
+  for (const record of records) {
+    const item = { name: record.name, ids: [record.id] };
+    for (const phrase of new Set(listPhrases(record))) {
+      const existing = index.get(phrase);
+      if (phrase !== '') index.set(phrase, existing ? mergeNames([existing, item]) : item);
+    }
+  }
+  return index;
+}
+
+/** An exact name takes precedence over another spelling, and that over an alias. Only an exact name may be a keyword. */
+function indexRecords<Item extends NamedRecord>(
+  records: Item[],
+  listAliases: (record: Item) => string[],
+): Map<string, NamedIds> {
+  const variants = [...indexPhrases(records, listAliases), ...indexPhrases(records, ({ name }) => listSpellings(name))];
+  return new Map([
+    ...variants.filter(([phrase]) => !LEXICON.has(phrase) || LEXICON.get(phrase)?.error !== undefined),
+    ...indexPhrases(records, ({ name }) => [normalizeText(name)]),
+  ]);
+}
+
+/** Synonyms denote the categories named by one of them, else the renamed default, else those of that kind. */
+function indexCategories(categories: UserNames['categories']): Map<string, NamedIds> {
+  const synonymGroups = CATEGORY_SYNONYMS.map(([key, phraseList]) => {
+    const phrases = expandPhraseList(phraseList);
+    const candidateLists = [
+      categories.filter(({ name }) => phrases.includes(normalizeText(name))),
+      categories.filter(({ id }) => id === getDefaultCategoryId(key)),
+      categories.filter(({ kind }) => kind === key),
+    ];
+    return { phrases, targets: candidateLists.find((candidates) => candidates.length > 0) ?? [] };
+  });
+  return indexRecords(categories, (category) =>
+    synonymGroups.flatMap(({ phrases, targets }) => (targets.includes(category) ? phrases : [])),
+  );
+}
+
+export function createNameIndex({ platforms, categories, goals }: UserNames): NameIndex {
+  return {
+    platform: indexRecords(platforms, ({ name }) =>
+      expandPhraseList(PLATFORM_NICKNAMES.get(normalizeText(name).replaceAll(' ', '')) ?? ''),
+    ),
+    category: indexCategories(categories),
+    goal: indexRecords(goals, ({ name }) => listSpellings(normalizeText(name).replace(GENERIC_GOAL_WORDS, ''))),
+  };
+}

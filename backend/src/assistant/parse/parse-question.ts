@@ -1,0 +1,34 @@
+import { hasMarker, hasType, listValues, type Token } from '../lexicon/tokens';
+import type { ParsedQuestion, Query } from '../query';
+import { assertSupported } from '../question-error';
+import { assertClausesAgree } from './clauses';
+import { resolveUnitRoles } from './grouping';
+import { parseLedgerQuery } from './ledger-query';
+import { parseGoalsQuery, parseLimitsQuery } from './planning-queries';
+import { parseSelection } from './selection';
+import { isShareQuestion, parseShareQuery } from './share-query';
+import { type ParseContext, tokenizeQuestion } from './tokenize';
+
+function parseQuery(tokens: Token[], { today, allTime }: ParseContext): Query {
+  if (hasMarker(tokens, 'goal') || hasType(tokens, 'goal')) return parseGoalsQuery(tokens);
+  if (hasMarker(tokens, 'limit') || (hasMarker(tokens, 'progress') && hasType(tokens, 'category'))) {
+    return parseLimitsQuery(tokens, today);
+  }
+
+  const hasSubject =
+    hasType(tokens, 'measure', 'per', 'range', 'platform', 'category', 'dimension', 'weekdays') ||
+    hasMarker(tokens, 'overview', 'latestShift', 'average') ||
+    tokens.some(({ verb }) => verb !== undefined && (verb !== 'get' || hasMarker(tokens, 'source')));
+  assertSupported(hasSubject && !hasMarker(tokens, 'progress'));
+  assertClausesAgree(tokens);
+
+  const selection = parseSelection(tokens, allTime);
+  if (isShareQuestion(tokens)) return parseShareQuery(tokens, selection);
+  return parseLedgerQuery(resolveUnitRoles(tokens), selection, today);
+}
+
+/** Throws a QuestionError unless every word of `question` is accounted for. */
+export function parseQuestion(question: string, context: ParseContext): ParsedQuestion {
+  const tokens = tokenizeQuestion(question, context);
+  return { query: parseQuery(tokens, context), distanceUnit: listValues(tokens, 'unit').at(-1) ?? null };
+}

@@ -1,0 +1,32 @@
+const MONTH_PREFIX = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)';
+
+/** Applied in order. */
+const REPLACEMENTS: [RegExp, string][] = [
+  [/\p{M}/gu, ''],
+  [/[’‘`]/g, "'"],
+  [/'s\b/g, ''],
+  [/'/g, ''],
+  [/\b(\d{1,4})[-.](\d{1,2})[-.](\d{1,4})\b/g, '$1/$2/$3'],
+  [new RegExp(`(\\d|\\d(?:st|nd|rd|th)|\\b${MONTH_PREFIX}[a-z]*) ?[-–] ?(?=\\d|${MONTH_PREFIX})`, 'g'), '$1 to '],
+  [/\bw\/o\b/g, ' without '],
+  [/\bw\//g, ' with '],
+  [/\/ ?(?=(?:h|hr|hour|mi|mile|km|shift|day|wk|week|mo|month)\b)/g, ' per '],
+  [/(?<!\d)\/|\/(?!\d)|[&+]/g, ' and '],
+  [/#/g, ' number '],
+  [/%/g, ' percent '],
+  [/(\p{Sc})\1*/gu, ' $1 '],
+  [/[<>=*]/g, ' $& '],
+  [/,(?= ?\d{4}\b)/g, ' '],
+  [/(?<=(?:mon|tues|wednes|thurs|fri|satur|sun)day),/g, ' '],
+  [/[,;?!]+/g, ' , '],
+  [/[^\p{L}\p{N}\p{Sc}/,<>=*]+/gu, ' '],
+  [/^[ ,]+|[ ,]+$/g, ''],
+];
+
+/** Returns lowercase words separated by single spaces. A comma is a word that marks a clause boundary. */
+export function normalizeText(text: string): string {
+  return REPLACEMENTS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text.normalize('NFKD').toLowerCase(),
+  );
+}

@@ -1,0 +1,31 @@
+import { isInPeriod, PERIOD_KINDS } from '@roadtally/domain/time/periods';
+import { getShiftDistanceM } from '@roadtally/domain/totals/shift-measures';
+
+import { dependsOnShifts, type Metric, type QueryOf } from '../query';
+import type { SummaryShift } from '../summary/ledger-summary';
+
+/** Lists the caveats that apply to figures computed from `shifts`. */
+export function listNotes(metrics: Metric[], shifts: SummaryShift[], isByPlatform: boolean): string[] {
+  const usesDistance = metrics.some(({ measure, per }) => measure === 'distance' || per === 'distance');
+  const usesDuration = metrics.some(({ measure, per }) => measure === 'duration' || per === 'hour');
+  const notes: string[] = [];
+  if (isByPlatform && metrics.some(({ measure }) => measure === 'income')) {
+    notes.push("This is income before costs, which aren't recorded by platform.");
+  }
+  if (isByPlatform && metrics.some(dependsOnShifts) && shifts.some((shift) => shift.platformIds.length > 1)) {
+    notes.push('Some shifts were on several platforms. Each counts in full for every one of them.');
+  }
+  if (usesDistance && shifts.some((shift) => getShiftDistanceM(shift) === null)) {
+    notes.push('Shifts with no recorded distance add none.');
+  }
+  if (usesDuration && shifts.some((shift) => shift.endAt === null)) notes.push('Your open shift counts until now.');
+  return notes;
+}
+
+/** An empty or unfinished group affects which one is lowest. */
+export function listRankingNotes({ rankings, dimension, selection }: QueryOf<'ranking'>, today: Date): string[] {
+  if (rankings.every(({ order }) => order === 'highest')) return [];
+  const isUnfinished = PERIOD_KINDS.some((kind) => kind === dimension) && isInPeriod(today, selection.range);
+  const unfinishedNote = isUnfinished ? ` The current ${dimension} counts as it stands.` : '';
+  return [`A ${dimension} with none recorded is left out.${unfinishedNote}`];
+}
