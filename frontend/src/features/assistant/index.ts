@@ -2,4 +2,6 @@ import './routes';
 
 import type { ScreenMap } from '@/navigation/routes';
 
-export const assistantScreens = {} satisfies ScreenMap;
+import { AssistantScreen } from './screens/AssistantScreen';
+
+export const assistantScreens = { Assistant: AssistantScreen } satisfies ScreenMap;
