@@ -26,3 +26,7 @@ export function createRow(spans: TextSpan[]): TextRow {
 export function getMeanProbability({ probabilities }: { probabilities: number[] }): number {
   return probabilities.reduce((sum, probability) => sum + probability, 0) / Math.max(probabilities.length, 1);
 }
+
+export function countDigits(text: string): number {
+  return text.replace(/\D/g, '').length;
+}

@@ -18,6 +18,18 @@ export function rotateBox<Shape extends Box>(box: Shape, angle: number): Shape {
   };
 }
 
+/** Moves `box` along its reading direction and, downward, across it. */
+export function moveBox({ centerX, centerY, width, height, angle }: Box, along: number, across: number): Box {
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  return {
+    centerX: centerX + along * cos - across * sin,
+    centerY: centerY + along * sin + across * cos,
+    width,
+    height,
+    angle,
+  };
+}
+
 /** Returns the same rectangle with the opposite reading direction. */
 export function reverseBox(box: Box): Box {
   return { ...box, angle: box.angle + Math.PI };

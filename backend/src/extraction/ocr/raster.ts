@@ -1,9 +1,11 @@
 import sharp, { type Sharp } from 'sharp';
 
-import type { Box } from './box';
-
 const MAX_DECODED_SIDE = 2400;
-const MAX_SAMPLES_PER_AXIS = 3;
+const CLAHE_OPTIONS = { width: 32, height: 32, maxSlope: 4 };
+const SEGMENT_BLUR_SIGMA = 1;
+
+// The operation cache would keep photos in memory after they are read.
+sharp.cache(false);
 
 /** An image as interleaved 8-bit RGB. */
 export interface Raster {
@@ -11,6 +13,8 @@ export interface Raster {
   width: number;
   height: number;
 }
+
+export type RasterFilter = (raster: Raster) => Promise<Raster>;
 
 async function renderRaster(pipeline: Sharp): Promise<Raster> {
   const { data, info } = await pipeline.toColorspace('srgb').raw().toBuffer({ resolveWithObject: true });
@@ -33,38 +37,17 @@ export function resizeRaster(raster: Raster, width: number, height: number): Pro
   return renderRaster(createPipeline(raster).resize(width, height, { fit: 'fill' }));
 }
 
-/** Bilinear interpolation. Coordinates outside the raster take the nearest edge pixel. */
-function sampleChannel({ pixels, width, height }: Raster, x: number, y: number, channel: number): number {
-  const clampedX = Math.min(Math.max(x - 0.5, 0), width - 1);
-  const clampedY = Math.min(Math.max(y - 0.5, 0), height - 1);
-  const left = Math.floor(clampedX);
-  const top = Math.floor(clampedY);
-  const rightShare = clampedX - left;
-  const upperIndex = (top * width + left) * 3 + channel;
-  const lowerIndex = upperIndex + width * 3;
-  const upper = (pixels[upperIndex] ?? 0) * (1 - rightShare) + (pixels[upperIndex + 3] ?? 0) * rightShare;
-  const lower = (pixels[lowerIndex] ?? 0) * (1 - rightShare) + (pixels[lowerIndex + 3] ?? 0) * rightShare;
-  return upper + (lower - upper) * (clampedY - top);
+export function rotateRaster(raster: Raster, degrees: number): Promise<Raster> {
+  return renderRaster(createPipeline(raster).rotate(degrees));
 }
 
-/** Resamples the content of `box` into an upright raster of `width` × `height`. */
-export function cropRaster(raster: Raster, box: Box, width: number, height: number): Raster {
-  const [cos, sin] = [Math.cos(box.angle), Math.sin(box.angle)];
-  // Averaging several samples per pixel prevents aliasing when the box is scaled down.
-  const samplesPerAxis = Math.min(Math.max(Math.round(box.height / height), 1), MAX_SAMPLES_PER_AXIS);
-  const sums = new Float32Array(width * height * 3);
-  for (let row = 0; row < height * samplesPerAxis; row += 1) {
-    const across = ((row + 0.5) / (height * samplesPerAxis) - 0.5) * box.height;
-    for (let column = 0; column < width * samplesPerAxis; column += 1) {
-      const along = ((column + 0.5) / (width * samplesPerAxis) - 0.5) * box.width;
-      const x = box.centerX + along * cos - across * sin;
-      const y = box.centerY + along * sin + across * cos;
-      const index = (Math.floor(row / samplesPerAxis) * width + Math.floor(column / samplesPerAxis)) * 3;
-      for (let channel = 0; channel < 3; channel += 1) {
-        const share = sampleChannel(raster, x, y, channel) / (samplesPerAxis * samplesPerAxis);
-        sums[index + channel] = (sums[index + channel] ?? 0) + share;
-      }
-    }
-  }
-  return { pixels: new Uint8Array(sums), width, height };
+/** Equalizes contrast locally (CLAHE), which recovers faded print and digits behind glare. Slow on a large raster. */
+export async function equalizeRaster(raster: Raster): Promise<Raster> {
+  const gray = await createPipeline(raster).grayscale().clahe(CLAHE_OPTIONS).raw().toBuffer();
+  return renderRaster(sharp(gray, { raw: { width: raster.width, height: raster.height, channels: 1 } }));
+}
+
+/** Equalizes, then blurs slightly to close the gaps between the segments of a seven-segment digit. */
+export async function enhanceSegments(raster: Raster): Promise<Raster> {
+  return renderRaster(createPipeline(await equalizeRaster(raster)).blur(SEGMENT_BLUR_SIGMA));
 }

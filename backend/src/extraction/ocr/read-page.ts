@@ -1,6 +1,6 @@
 import { getMeanProbability, type TextRow, type TextSpan } from '../text';
 import { type Box, reverseBox, rotateBox } from './box';
-import { detectText } from './detection';
+import { type DetectionOptions, detectText } from './detection';
 import type { OcrModels } from './models';
 import type { Raster } from './raster';
 import { recognizeText } from './recognition';
@@ -11,11 +11,21 @@ const PROBE_BOX_COUNT = 6;
 /** Probes that read this well are upright, so the opposite direction is not tried. */
 const UPRIGHT_PROBABILITY = 0.9;
 const MIN_SPAN_PROBABILITY = 0.5;
+const LONG_LINE_ASPECT_RATIO = 4;
+const LONG_LINE_WIDTH_SCALE = 0.72;
+const CERTAIN_PROBABILITY = 0.9;
+const FIGURE = /\d[.,:/-] ?\d\d(?!\d\d)/;
 
-async function recognizeBoxes(models: OcrModels, raster: Raster, boxes: Box[]): Promise<TextSpan[]> {
-  const spans: TextSpan[] = [];
-  for (const box of boxes) spans.push(await recognizeText(models, raster, box));
-  return spans;
+export interface PageOptions extends DetectionOptions {
+  compressesLongLines: boolean;
+}
+
+/** Reads a long line compressed, since most are prose, and again at full width when it has an uncertain figure. */
+async function recognizeCompressed(models: OcrModels, raster: Raster, box: Box): Promise<TextSpan> {
+  if (box.width / box.height < LONG_LINE_ASPECT_RATIO) return recognizeText(models, raster, box);
+  const span = await recognizeText(models, raster, box, { widthScale: LONG_LINE_WIDTH_SCALE });
+  const needsFullWidth = FIGURE.test(span.text) && Math.min(...span.probabilities) < CERTAIN_PROBABILITY;
+  return needsFullWidth ? recognizeText(models, raster, box) : span;
 }
 
 function measureLegibility(spans: TextSpan[]): number {
@@ -23,17 +33,24 @@ function measureLegibility(spans: TextSpan[]): number {
 }
 
 /** Reads a printed page or a screenshot at any rotation. */
-export async function readPage(models: OcrModels, raster: Raster, inputSide: number): Promise<TextRow[]> {
-  const detection = await detectText(models, raster, inputSide);
+export async function readPage(models: OcrModels, raster: Raster, options: PageOptions): Promise<TextRow[]> {
+  const recognizeBox = options.compressesLongLines ? recognizeCompressed : recognizeText;
+  async function recognizeBoxes(boxes: Box[]): Promise<TextSpan[]> {
+    const spans: TextSpan[] = [];
+    for (const box of boxes) spans.push(await recognizeBox(models, raster, box));
+    return spans;
+  }
+
+  const detection = await detectText(models, raster, options);
   const boxes = detection.boxes.toSorted((a, b) => b.width * b.height - a.width * a.height).slice(0, MAX_BOX_COUNT);
   const [probeBoxes, otherBoxes] = [boxes.slice(0, PROBE_BOX_COUNT), boxes.slice(PROBE_BOX_COUNT)];
 
-  const forwardProbes = await recognizeBoxes(models, raster, probeBoxes);
+  const forwardProbes = await recognizeBoxes(probeBoxes);
   const isUpright = measureLegibility(forwardProbes) >= UPRIGHT_PROBABILITY;
-  const reversedProbes = isUpright ? [] : await recognizeBoxes(models, raster, probeBoxes.map(reverseBox));
+  const reversedProbes = isUpright ? [] : await recognizeBoxes(probeBoxes.map(reverseBox));
   const isReversed = measureLegibility(reversedProbes) > measureLegibility(forwardProbes);
 
-  const otherSpans = await recognizeBoxes(models, raster, isReversed ? otherBoxes.map(reverseBox) : otherBoxes);
+  const otherSpans = await recognizeBoxes(isReversed ? otherBoxes.map(reverseBox) : otherBoxes);
   const pageAngle = detection.angle + (isReversed ? Math.PI : 0);
   return groupRows(
     [...(isReversed ? reversedProbes : forwardProbes), ...otherSpans]

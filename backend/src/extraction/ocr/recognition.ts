@@ -1,14 +1,15 @@
 import type { TextSpan } from '../text';
 import type { Box } from './box';
+import { cropRaster } from './crop';
 import { type Normalization, type OcrModels, runModel } from './models';
-import { cropRaster, type Raster } from './raster';
+import type { Raster, RasterFilter } from './raster';
 
 const NORMALIZATION: Normalization = { mean: [0.5, 0.5, 0.5], deviation: [0.5, 0.5, 0.5] };
 const INPUT_HEIGHT = 48;
 const MIN_INPUT_WIDTH = 32;
 const MAX_INPUT_WIDTH = 1600;
 /** The model often ranks a space below the blank, so this much probability already counts as one. */
-const MIN_SPACE_PROBABILITY = 0.08;
+const MIN_SPACE_PROBABILITY = 0.2;
 
 type DecodedText = Pick<TextSpan, 'text' | 'probabilities'>;
 
@@ -37,11 +38,21 @@ function decodeText(output: Float32Array, characters: string[], classIndexes: nu
   return { text, probabilities };
 }
 
-export async function recognizeText(models: OcrModels, raster: Raster, box: Box): Promise<TextSpan> {
-  const width = Math.min(
-    Math.max(Math.round((box.width / box.height) * INPUT_HEIGHT), MIN_INPUT_WIDTH),
-    MAX_INPUT_WIDTH,
-  );
-  const output = await runModel(models.recognition, cropRaster(raster, box, width, INPUT_HEIGHT), NORMALIZATION);
+export interface RecognitionOptions {
+  /** Below 1, compresses the line horizontally. Inference time is proportional to it. */
+  widthScale?: number;
+  /** Applied to the cropped line before inference. */
+  filter?: RasterFilter;
+}
+
+export async function recognizeText(
+  models: OcrModels,
+  raster: Raster,
+  box: Box,
+  { widthScale = 1, filter }: RecognitionOptions = {},
+): Promise<TextSpan> {
+  const width = Math.round((box.width / box.height) * INPUT_HEIGHT * widthScale);
+  const line = cropRaster(raster, box, Math.min(Math.max(width, MIN_INPUT_WIDTH), MAX_INPUT_WIDTH), INPUT_HEIGHT);
+  const output = await runModel(models.recognition, filter ? await filter(line) : line, NORMALIZATION);
   return { ...box, ...decodeText(output, models.characters, models.latinClassIndexes) };
 }

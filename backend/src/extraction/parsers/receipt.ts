@@ -1,20 +1,34 @@
-import { getCurrencyDecimals } from '@roadtally/domain/money/currencies';
 import type { ExtractedFields } from '@roadtally/domain/scan/extraction';
-import { isExists } from 'date-fns/isExists';
 
 import type { ReadingHints } from '../photo-reader';
 import type { TextRow } from '../text';
+import { createAmountFormat } from './amounts';
+import { CONFIDENCE } from './confidence';
+import { resemblesOtherKind } from './document-kind';
+import { findReceiptCategory } from './receipt-category';
+import { findReceiptDate } from './receipt-date';
+import { listReceiptLines } from './receipt-lines';
+import { findReceiptMerchant } from './receipt-merchant';
+import { findReceiptTotal } from './receipt-total';
+import { findReceiptVolume } from './receipt-volume';
 
 export function parseReceipt(rows: TextRow[], hints: ReadingHints): ExtractedFields {
-  const text = rows.map((row) => row.text).join('\n');
-  const fields: ExtractedFields = {};
-  const total = Number(/(?<!sub ?)total\D{0,20}(\d{1,6}[.,]\d\d)/i.exec(text)?.[1]?.replace(',', '.'));
-  const amountMinor = Math.round(total * 10 ** getCurrencyDecimals(hints.currency ?? 'USD'));
-  if (amountMinor > 0) fields.amountMinor = { value: amountMinor, confidence: 0.85 };
-  const [, first = '', second = '', year = ''] = /(\d\d?)[/.-](\d\d?)[/.-](?:20)?(\d\d)/.exec(text) ?? [];
-  const [month, day] = hints.locale.endsWith('US') ? [first, second] : [second, first];
-  if (year !== '' && isExists(2000 + Number(year), Number(month) - 1, Number(day))) {
-    fields.date = { value: `20${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`, confidence: 0.85 };
-  }
-  return fields;
+  if (resemblesOtherKind(rows, 'receipt', ['statement', 'odometer'])) return {};
+  const format = createAmountFormat(hints);
+  const lines = listReceiptLines(rows, format);
+  const amountMinor = findReceiptTotal(lines);
+  const { date, time } = findReceiptDate(rows, hints);
+  // Any photo can contain a number, so an unlabeled one counts only beside a date.
+  if (date === undefined && (amountMinor?.confidence ?? 0) <= CONFIDENCE.guessed) return {};
+
+  const categoryKind = findReceiptCategory(rows);
+  const lineAmounts = lines.flatMap((line) => line.amounts.map((amount) => amount.minor / 10 ** format.decimals));
+  const volume =
+    categoryKind?.value === 'fuel'
+      ? findReceiptVolume(
+          rows,
+          lineAmounts.filter((amount) => amount > 0),
+        )
+      : undefined;
+  return { amountMinor, date, time, merchant: findReceiptMerchant(rows), categoryKind, volume };
 }

@@ -1,0 +1,54 @@
+import type { CategoryKind } from '@roadtally/domain/records/ledger';
+import type { ExtractedField } from '@roadtally/domain/scan/extraction';
+
+import type { TextRow } from '../text';
+import { CONFIDENCE } from './confidence';
+import { createLabelPattern, normalizeLabel } from './labels';
+
+/** Such as "3.499/G" or "1,789 EUR/l": only fuel is priced to three decimals. */
+const FUEL_UNIT_PRICE = /\d[.,] ?\d{3} ?[a-z$]{0,3} ?\/ ?[gl1]/i;
+
+/** On a tie, the earlier kind wins. Fuel brands are absent because stations also sell food and washes. */
+const CATEGORY_TERMS: [CategoryKind, RegExp][] = [
+  [
+    'fuel',
+    createLabelPattern(`pump, unleaded, unld, unl, diesel, gasoline, gas total, fuel total, fuel sale, fuelsave, ^fuel$, petrol, gal, gals, gallons, per gallon,
+    litre, liter, litro, ltr, ppg, ron, super e, zp, saule, benzin, kraftstoff, gazole, gasoil, sans plomb, carburant, pompe, essence,
+    gasolina, gasoleo, benzyna, kwh, supercharg, charging`),
+  ],
+  [
+    'maintenance',
+    createLabelPattern(`wash, carwash, oil change, motor oil, engine oil, lube, tire, tires, tyre, tyres, brake, wiper, coolant, alignment,
+    parts, autozone, halfords, repair, labor, labour, detailing, interior detail, werkstatt, wasche, reifen, lavage, vidange, pneu`),
+  ],
+  [
+    'fees',
+    createLabelPattern(`parking, car park, parkhaus, parkschein, parkzeit, parkentgelt, stationnement, estacionamiento, toll, tolls,
+    turnpike, peage, peaje, maut, permit`),
+  ],
+  [
+    'phone',
+    createLabelPattern(
+      'wireless, verizon, vodafone, t mobile, telekom, airtime, data plan, sim card, top up, phone bill',
+    ),
+  ],
+  ['insurance', createLabelPattern('insurance, policy number, versicherung, assurance, seguro')],
+  [
+    'food',
+    createLabelPattern(`restaurant, restoran, ristorante, cafe, coffee, kaffee, latte, tea, bakery, backerei, bistro, diner, grill, tavern, kitchen,
+    pizza, burger, sandwich, taco, chicken, fries, chips, rice, salad, combo, meal, lunch, breakfast, coke, soda, juice, food, grocer,
+    dine in, eat in, take out, take away, drive thru, server, guest, ^table, gratuity, mcdonald, starbucks`),
+  ],
+];
+
+export function findReceiptCategory(rows: TextRow[]): ExtractedField<CategoryKind> | undefined {
+  const labels = rows.map((row) => normalizeLabel(row.text));
+  const fuelPriceCount = rows.filter((row) => FUEL_UNIT_PRICE.test(row.text)).length;
+  const [best, rival] = CATEGORY_TERMS.map(([kind, pattern]) => ({
+    kind,
+    rowCount: labels.filter((label) => pattern.test(label)).length + (kind === 'fuel' ? 2 * fuelPriceCount : 0),
+  })).sort((a, b) => b.rowCount - a.rowCount);
+  if (best === undefined || best.rowCount === 0) return undefined;
+  const isClear = best.rowCount - (rival?.rowCount ?? 0) >= 2;
+  return { value: best.kind, confidence: isClear ? CONFIDENCE.clear : CONFIDENCE.likely };
+}
