@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
+import { useFormat } from '@/i18n/use-format';
 
 import { formatReportPeriod, formatScope } from '../data/report-labels';
-import { useReportFormat } from '../hooks/use-report-format';
 import { useUploadStatus } from '../hooks/use-upload-status';
 
 export function ReportRow({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const format = useReportFormat(report);
+  const format = useFormat();
   const uploadStatus = useUploadStatus(report.id);
   const isUploaded = uploadStatus === null;
   const statusText = isUploaded
@@ -28,9 +28,6 @@ export function ReportRow({ report }: { report: Report }): ReactNode {
       title={formatReportPeriod(report, format)}
       subtitle={`${formatScope(report.scope)}\n${statusText}`}
       lineCount={4}
-      value={format.formatMoney(report.snapshot.net)}
-      valueColor={report.snapshot.net < 0 ? 'danger' : 'text'}
-      valueCaption={t('terms.net')}
       onPress={() => navigation.navigate('ReportDetail', { reportId: report.id })}
       testID="report-row"
     />

@@ -1,31 +1,23 @@
+import { estimateLineCount } from './line-count';
 import { HEIGHTS_PX } from './styles';
 import type { Column, Table, TableRow, TableSegment } from './table';
 
 // WebKit's layout width between the margins; Chromium's is wider.
 const CONTENT_WIDTH_PX = 675;
 const CELL_PADDING_PX = 10;
-const NARROW_CHARACTER_WIDTH_PX = 5.2;
-const WIDE_CHARACTER_WIDTH_PX = 11;
-const CAPITAL_LETTER_WIDTH_PX = 8;
 
 const CONTENT_HEIGHT_PX = HEIGHTS_PX.page - HEIGHTS_PX.pageHeader - HEIGHTS_PX.pageFooter;
 const TABLE_HEADING_HEIGHT_PX = HEIGHTS_PX.tableTitle + HEIGHTS_PX.line + HEIGHTS_PX.rowSpacing;
 /** A page break leaves at least this many rows of a table on each side. */
 const MIN_SEGMENT_ROW_COUNT = 4;
 
-function estimateCharacterWidth(character: string): number {
-  if (/\p{Lu}/u.test(character)) return CAPITAL_LETTER_WIDTH_PX;
-  return /[ -\u024f\p{Ll}]/u.test(character) ? NARROW_CHARACTER_WIDTH_PX : WIDE_CHARACTER_WIDTH_PX;
-}
-
 function estimateRowHeight({ cells }: TableRow, columns: Column[]): number {
   const lineCounts = columns.map(({ kind, widthPercent }, index) => {
     const cell = cells[index];
     if (kind !== 'wrapping' || typeof cell !== 'string') return 1;
-    const textWidth = Array.from(cell, estimateCharacterWidth).reduce((sum, width) => sum + width, 0);
-    return Math.ceil(textWidth / ((CONTENT_WIDTH_PX * widthPercent) / 100 - CELL_PADDING_PX));
+    return estimateLineCount(cell, (CONTENT_WIDTH_PX * widthPercent) / 100 - CELL_PADDING_PX);
   });
-  return Math.max(1, ...lineCounts) * HEIGHTS_PX.line + HEIGHTS_PX.rowSpacing;
+  return Math.max(...lineCounts) * HEIGHTS_PX.line + HEIGHTS_PX.rowSpacing;
 }
 
 /** Splits `rows` into the groups that a page break must not separate. */

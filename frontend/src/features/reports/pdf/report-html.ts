@@ -38,7 +38,7 @@ export function renderReportHtml(report: ReportDocument, format: Format): string
     (segments, index) =>
       html`<div class="page">
         <header class="page-header split">
-          <span class="brand">${i18n.t('common.appName')}</span><span>${title}</span>
+          <span class="brand">${i18n.t('common.appName')}</span><span class="page-title">${title}</span>
         </header>
         ${index === 0 ? renderSummary(report, format) : ''} ${segments.map(renderTableSegment)}
         ${renderFooter(report.verifyCode, index + 1, pages.length)}

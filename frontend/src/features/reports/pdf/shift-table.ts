@@ -53,9 +53,9 @@ export function buildShiftTable({ shifts, totals, catalog, generatedAt }: Report
       {
         label: i18n.t(hasSingleVehicle ? 'terms.platforms' : 'reports.pdf.platformsAndVehicle'),
         kind: 'wrapping',
-        widthPercent: 30,
+        widthPercent: 29,
       },
-      { label: i18n.t('reports.pdf.odometer'), kind: 'text', widthPercent: 20 },
+      { label: i18n.t('reports.pdf.odometer'), kind: 'text', widthPercent: 21 },
       { label: i18n.t('terms.hours'), kind: 'numeric', widthPercent: 10 },
       { label: i18n.t('reports.fields.miles'), kind: 'numeric', widthPercent: 11 },
     ],

@@ -35,6 +35,7 @@ body {
 .page + .page { break-before: page; }
 .split { display: flex; justify-content: space-between; gap: 24px; }
 .page-header { height: ${HEIGHTS_PX.pageHeader}px; align-items: baseline; border-bottom: 2px solid ${accentFill}; color: ${secondary}; }
+.page-title { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
 .brand { color: ${accent}; font-size: 16px; line-height: 20px; font-weight: 800; white-space: nowrap; }
 footer { margin-top: auto; padding-top: 8px; border-top: 1px solid ${border}; color: ${secondary}; font-size: 9.5px; line-height: 13px; break-inside: avoid; }
 footer .split { margin-top: 2px; font-weight: 700; }
@@ -52,6 +53,7 @@ dt { color: ${secondary}; }
 .totals div { flex: 1; padding: 9px 12px; border: 1px solid ${border}; border-radius: 10px; white-space: nowrap; }
 .totals dd { font-size: 14px; line-height: 18px; font-weight: 700; }
 .money dd { font-size: 22px; line-height: 28px; font-weight: 800; }
+.long-amounts dd { font-size: 16px; }
 .money div:last-child { border-color: ${accentTint}; background: ${accentTint}; }
 .loss div:last-child dd { color: ${danger}; }
 

@@ -10,6 +10,9 @@ import { describeScope, formatReportDates, formatScope, formatSnapshotValue } fr
 import { type Html, html } from './html';
 import { renderQrSvg } from './qr-svg';
 
+// Three longer amounts do not fit side by side at the large font size.
+const MAX_LARGE_AMOUNT_LENGTH = 14;
+
 export interface ReportDocument extends ReportContent {
   verifyCode: string;
   accountEmail: string;
@@ -29,9 +32,11 @@ function renderTotals({ totals }: ReportDocument, format: Format): Html {
   function renderField(field: SnapshotField): Html {
     return renderTerm(i18n.t(`reports.fields.${field}`), formatSnapshotValue(field, snapshot[field], format));
   }
+  const hasLongAmounts =
+    format.formatMoney(Math.max(snapshot.income, snapshot.expense)).length > MAX_LARGE_AMOUNT_LENGTH;
   const hours = renderTerm(i18n.t('terms.hours'), format.formatDuration(totals.durationMs));
   return html`
-    <dl class="totals money ${snapshot.net < 0 ? 'loss' : ''}">
+    <dl class="totals money ${snapshot.net < 0 ? 'loss' : ''} ${hasLongAmounts ? 'long-amounts' : ''}">
       ${[renderField('income'), renderField('expense'), renderField('net')]}
     </dl>
     <dl class="totals">${[renderField('miles'), hours, renderField('shiftCount'), renderField('txCount')]}</dl>
