@@ -7,8 +7,7 @@ import { createApiClient, createHttpClient } from '@/api/client';
 import { openStore, type Store } from '@/db/store';
 import type { FileDirectory } from '@/device/files';
 import type { SqliteConnection, SqlValue } from '@/device/sqlite';
-import { pullRemoteChanges } from '@/sync/pull';
-import { pushOutbox } from '@/sync/push';
+import { syncRecords } from '@/sync/sync-records';
 
 const sqlJs = initSqlJs();
 
@@ -53,19 +52,22 @@ export function createMemoryDirectory(): FileDirectory {
   };
 }
 
-/** The phone's real data layer, signed in to `account`. It syncs only when `sync` is called. */
-export async function createTestPhone(account: { serverUrl: string; token: string }, options?: StoreOptions) {
-  const store = await openTestStore(options);
+interface SignedInAccount {
+  serverUrl: string;
+  token: string;
+}
+
+export function createTestClients(account: SignedInAccount) {
   const http = createHttpClient(account.serverUrl);
   http.defaults.proxy = false;
-  const api = createApiClient(http, () => account.token);
+  return { http, api: createApiClient(http, () => account.token) };
+}
 
-  async function sync() {
-    await pushOutbox(store, api);
-    await pullRemoteChanges(store, api);
-  }
-
-  return { store, http, api, directory: createMemoryDirectory(), sync };
+/** The phone's real data layer, signed in to `account`. It syncs only when `sync` is called. */
+export async function createTestPhone(account: SignedInAccount, options?: StoreOptions) {
+  const store = await openTestStore(options);
+  const { http, api } = createTestClients(account);
+  return { store, http, api, directory: createMemoryDirectory(), sync: () => syncRecords(store, api) };
 }
 
 export type TestPhone = Awaited<ReturnType<typeof createTestPhone>>;
