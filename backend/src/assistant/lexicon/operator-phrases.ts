@@ -34,7 +34,7 @@ export const OPERATOR_PHRASES: LexiconEntry[] = [
   [{ dimension: 'weekday', marker: 'breakdown' }, `(by|per|each) ${WEEKDAY}`],
   [
     { dimension: 'category', marker: 'breakdown', measure: 'expense' },
-    `(where|wheres) (did|does|is|has|) (all|most of|) (my|the) money (go|going|gone|went),
+    `(where|wheres) (did|does|is|has|) (all|most of|) (my|the) money (mostly|all|) (go|going|gone|went),
     what (did|do|am|have) i (spend|spending|spent) (my|) money on, on what, what (is|) (eats|eating) (all|) my money,
     what (did|have) i (buy|bought), what (did|do) i spend it on`,
   ],
@@ -66,10 +66,14 @@ export const OPERATOR_PHRASES: LexiconEntry[] = [
   [
     { marker: 'compare' },
     `compare, compares, comparison (between|), difference (between|), change, changed, increase, increased, decrease,
-    decreased, improve, improved, grow, grew, grown, rise, rose, risen, fall, fell, fallen, drop, dropped, stack up, (go|gone|going|went|am i|) (up|down), (am i|) up or down, more or less, better or worse,
-    higher or lower`,
+    decreased, improve, improved, grow, grew, grown, rise, rose, risen, fall, fell, fallen, drop, dropped, stack up,
+    (go|gone|going|went|am i|) (up|down), (am i|) up or down, more or less, better or worse, higher or lower`,
   ],
-  [{ marker: 'versus' }, '(am i|) (up|down|up or down) (on|from)'],
+  [
+    { marker: 'versus' },
+    `(am i|) (up|down|up or down) (on|from),
+    (gone up|gone down|changed|increased|decreased|improved|dropped) since`,
+  ],
   [{ marker: 'preposition' }, 'to, with, from'],
   [{ marker: 'average' }, 'average, averaged, averaging, normal, typical, typically, usual, usually, normally'],
   [
@@ -100,7 +104,9 @@ export const OPERATOR_PHRASES: LexiconEntry[] = [
   [
     { marker: 'progress' },
     `left, left over, remaining, remains, progress, status, close, closest, near, nearly, on track, to go, still,
-    how far (am i|along|off|away|from|until|to|into), coming along, reach, reached, reaching, hit, hitting, met, under,
-    within, exceed, exceeded, blown, used up, room, need, needed, due, short, complete, finished, funded, balance`,
+    (before|until) (i|) (hit|hitting|reach|reaching|exceed),
+    how far (am i|along|off|away|from|until|to|into|over|under), coming along, reach, reached, reaching, hit, hitting,
+    met, under, within, exceed, exceeded, blown, used up, room, need, needed, due, short, complete, finished, funded,
+    balance`,
   ],
 ];

@@ -36,7 +36,8 @@ const PLATFORM_NICKNAMES = new Map([
 const CATEGORY_SYNONYMS: [DefaultCategoryKey, string][] = [
   [
     'fuel',
-    'fuel, gas, gasoline, petrol, diesel, (fill|filled|filling) (up|ups), (fill|filled|filling) (up|) (the|my) (tank|car), fillup, fillups, the pump, refueling',
+    `fuel, gas, gasoline, petrol, diesel, (fill|filled|filling) (up|ups),
+    (fill|filled|filling) (up|) (the|my) (tank|car), fillup, fillups, the pump, refueling`,
   ],
   ['charging', '(ev|) charging'],
   ['food', 'food, meals, eating out, food and (drink|drinks)'],
@@ -80,7 +81,7 @@ function indexPhrases<Item extends NamedRecord>(
   return index;
 }
 
-/** An exact name takes precedence over another spelling, and that over an alias. Only an exact name may be a keyword. */
+/** Precedence: exact name, other spelling, alias. Only an exact name may also be a keyword. */
 function indexRecords<Item extends NamedRecord>(
   records: Item[],
   listAliases: (record: Item) => string[],

@@ -22,7 +22,9 @@ function inferDimension(tokens: Token[]): Dimension | undefined {
   if (measures.length > 0 && measures.every(isExpenseMeasure)) {
     return isGrouped || hasType(tokens, 'superlative') ? 'category' : undefined;
   }
-  const isAboutIncome = measures.includes('income') && !measures.includes('expense');
+  // In "where did the money end up", the word "money" alone does not mean income.
+  const namesIncome = hasType(tokens, 'measure') || !listValues(tokens, 'verb').every((verb) => verb === 'get');
+  const isAboutIncome = namesIncome && measures.includes('income') && !measures.includes('expense');
   return isGrouped && isAboutIncome ? 'platform' : undefined;
 }
 

@@ -35,7 +35,14 @@ function resolveMeasures(clause: Token[]): Measure[] {
   const nouns = listValues(clause, 'measure');
   const verbs = listValues(clause, 'verb');
   if (hasMarker(clause, 'after')) {
-    assertSupported(nouns.every((noun) => noun === 'income' || noun === 'net') && !verbs.includes('spend'));
+    const subject = clause.slice(
+      0,
+      clause.findIndex(({ marker }) => marker === 'after'),
+    );
+    const isAboutSpending = subject.some(({ measure, verb }) => measure === 'expense' || verb === 'spend');
+    // A later expense word must belong to a category, as in "after fuel costs".
+    const hasOtherExpenses = clause.some(({ measure }, index) => measure === 'expense' && !clause[index - 1]?.category);
+    assertSupported(nouns.every(isMoneyMeasure) && !isAboutSpending && !hasOtherExpenses);
     return ['net'];
   }
   const isCountingPurchases = hasMarker(clause, 'count') && hasType(clause, 'category');

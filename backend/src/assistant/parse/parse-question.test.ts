@@ -50,6 +50,7 @@ const QUESTIONS_BY_QUERY = {
   'totals expense [insurance]': 'what did I pay for insurance in may | insurence costs this year',
   'totals expense [other]': 'how much did I spend on other | spending in the Other category',
   'totals expense [not fuel]': 'expenses excluding fuel | what did I spend not counting gas',
+  'totals net [fuel]': "what's my income minus my fuel costs | howmuch did I make after gas lastweek",
   'totals net [fuel and tolls]': 'what are my earnings after fuel and tolls in May',
   'totals income [Uber]': 'How much did Uber pay me? | uber last week | can u tell me how much i made on uber pls',
   'totals income [Uber Eats]': 'how much did I make on Uber Eats | ubereats earnings | uber-eats pay last week',
@@ -84,11 +85,13 @@ const QUESTIONS_BY_QUERY = {
   'ranking highest expense by month': 'my worst month for spending | most expensive month',
   'ranking lowest income by week': 'What was my lowest-earning week? | slowest week this year',
   'ranking highest duration by shift': 'what was my longest shift',
-  'breakdown expense by category': 'where is my money going | break down my expenses | What did I spend my money on?',
+  'breakdown expense by category': `where is my money going | break down my expenses |
+    What did I spend my money on? | where does my money mostly go`,
   'breakdown income by platform': 'how much did each platform pay me | rank my platforms by income',
   'breakdown income by month': 'monthly income this year | How much did I earn each month?',
   'comparison income across range': `did I make more this week than last week | income this month vs last |
     Compare my income this week with last week | Am I earning more than last month? |
+    has my income gone up since last month |
     How did my earnings change from March to April? | what did I make last week compared to the week before`,
   'comparison expense [fuel] across range': 'did my fuel spending go up from April to May',
   'comparison income [Uber and Uber Eats] across platforms':
@@ -100,7 +103,8 @@ const QUESTIONS_BY_QUERY = {
   'share expense [fuel] of income': 'how much of my income goes to gas | fuel as a % of earnings',
   'share net of income': "what's my profit margin | what % of my income do i keep",
   limits: 'am I over budget | Am I close to any of my limits?',
-  'limits fuel': 'how much is left in my fuel budget | how much do I have left for gas',
+  'limits fuel': `how much is left in my fuel budget | how much do I have left for gas |
+    how much more can I spend on fuel before hitting my limit`,
   'limits month': 'how much can I still spend this month | how much of my monthly budget have I spent',
   goals: 'How are my savings goals doing? | how much have I put away so far',
   'goals Emergency fund': 'how far am I from my emergency fund goal | how much is in my emergency savings',

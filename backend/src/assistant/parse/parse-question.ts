@@ -18,7 +18,7 @@ function parseQuery(tokens: Token[], { today, allTime }: ParseContext): Query {
   const hasSubject =
     hasType(tokens, 'measure', 'per', 'range', 'platform', 'category', 'dimension', 'weekdays') ||
     hasMarker(tokens, 'overview', 'latestShift', 'average') ||
-    tokens.some(({ verb }) => verb !== undefined && (verb !== 'get' || hasMarker(tokens, 'source')));
+    tokens.some(({ verb }) => verb !== undefined && verb !== 'get');
   assertSupported(hasSubject && !hasMarker(tokens, 'progress'));
   assertClausesAgree(tokens);
 

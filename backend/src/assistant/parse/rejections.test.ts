@@ -48,7 +48,7 @@ const QUESTIONS_BY_CODE = {
     uber this week vs lyft last week | income this week vs uber last week | what did I earn and which day was best |
     how much did I earn last week and how much from Uber | how many days did I lose money | how long between shifts |
     how much did I make a week ago today | when is my insurance due | how much did I save on gas |
-    last week, did I make more on Monday or Tuesday`,
+    last week, did I make more on Monday or Tuesday | where did most of the money end up`,
 };
 
 describe.each(Object.entries(QUESTIONS_BY_CODE))('%s', (expectedCode, questions) => {

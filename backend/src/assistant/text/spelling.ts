@@ -80,6 +80,13 @@ function isTypoOf(typed: string, word: string): boolean {
   return typed.replace(/(.)\1+/g, '$1') === word.replace(/(.)\1+/g, '$1');
 }
 
+function insertMissingSpace(typed: string): string {
+  const start = FREQUENT_WORDS.find(
+    (word) => typed.startsWith(word) && FREQUENT_WORDS.includes(typed.slice(word.length)),
+  );
+  return start === undefined ? typed : `${start} ${typed.slice(start.length)}`;
+}
+
 function correctWord(typed: string, { knownWords, targetWords, areSynonyms }: Vocabulary): string {
   if (knownWords.has(typed)) return typed;
   const standardWord = WORDS_BY_VARIANT.get(typed);
@@ -87,7 +94,7 @@ function correctWord(typed: string, { knownWords, targetWords, areSynonyms }: Vo
   if (!/^\p{L}{3,}$/u.test(typed)) return typed;
 
   const [first, ...others] = [...new Set(targetWords.filter((word) => isTypoOf(typed, word)))].sort();
-  if (first === undefined) return typed;
+  if (first === undefined) return insertMissingSpace(typed);
   if (others.every((word) => areSynonyms(first, word))) return first;
   const differOnlyInNumber = others.every((word) => word === `${first}s`);
   if (!differOnlyInNumber) return typed;
