@@ -1,4 +1,4 @@
-import type { GoalBalance } from '@roadtally/domain/goals/progress';
+import type { GoalProgress } from '@roadtally/domain/goals/progress';
 import type { Budget } from '@roadtally/domain/records/planning';
 import { getPeriod, getTimeRange, type Period } from '@roadtally/domain/time/periods';
 import { addMoneySums } from '@roadtally/domain/totals/totals';
@@ -15,7 +15,7 @@ export interface BudgetSpending {
   spentMinor: number;
 }
 
-export interface GoalSums extends GoalBalance {
+export interface GoalSums extends Pick<GoalProgress, 'savedMinor' | 'openingMinor'> {
   goalId: string;
   /** Contributions minus withdrawals within the requested range. */
   addedMinor: number;
