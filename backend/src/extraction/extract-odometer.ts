@@ -1,8 +1,9 @@
 import type { ExtractedFields } from '@roadtally/domain/scan/extraction';
 
 import type { DetectionOptions } from './ocr/detection';
+import { equalizeContrast, flattenLighting } from './ocr/filters';
 import type { OcrModels } from './ocr/models';
-import { equalizeRaster, type Raster } from './ocr/raster';
+import type { Raster } from './ocr/raster';
 import { correctRotation, readDisplay, type Rereading, rereadNumbers } from './ocr/read-display';
 import { CONFIDENCE, isConfident } from './parsers/confidence';
 import { parseOdometer } from './parsers/odometer';
@@ -12,11 +13,12 @@ const FIRST_PASS: DetectionOptions = { inputSide: 720 };
 const FURTHER_PASSES: DetectionOptions[] = [
   { inputSide: 448 },
   { inputSide: 1088 },
-  { inputSide: 640, filter: equalizeRaster },
+  { inputSide: 640, filter: equalizeContrast },
 ];
 const REREADINGS: Rereading[] = [
   { widening: 1 },
-  { widening: 0.4, heightScale: 0.85, widthScale: 0.8 },
+  { widening: 0.6, filter: flattenLighting },
+  { widening: 0.8, heightScale: 1.05, widthScale: 0.65 },
   { widening: 1.6, heightScale: 1.15, widthScale: 1.2 },
 ];
 

@@ -1,6 +1,7 @@
 import type { Box } from './box';
+import type { RasterFilter } from './filters';
 import { type Normalization, type OcrModels, runModel } from './models';
-import { type Raster, type RasterFilter, resizeRaster } from './raster';
+import { type Raster, resizeRaster } from './raster';
 import { estimatePageAngle, findRegions, fitBox } from './regions';
 
 const NORMALIZATION: Normalization = { mean: [0.485, 0.456, 0.406], deviation: [0.229, 0.224, 0.225] };

@@ -1,8 +1,9 @@
 import type { TextSpan } from '../text';
 import type { Box } from './box';
 import { cropRaster } from './crop';
+import type { RasterFilter } from './filters';
 import { type Normalization, type OcrModels, runModel } from './models';
-import type { Raster, RasterFilter } from './raster';
+import type { Raster } from './raster';
 
 const NORMALIZATION: Normalization = { mean: [0.5, 0.5, 0.5], deviation: [0.5, 0.5, 0.5] };
 const INPUT_HEIGHT = 48;

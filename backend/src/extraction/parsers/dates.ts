@@ -8,7 +8,7 @@ import { getMonthNumber, MONTH_NAME } from './month-names';
 
 type FieldOrder = 'dmy' | 'mdy' | 'ymd';
 
-export interface DateParts {
+interface DateParts {
   year?: number;
   month: number;
   day: number;
@@ -35,6 +35,8 @@ const DATE_PATTERN = new RegExp(
       String.raw`(?! ?\d\d?(?:,? ?20\d\d|'\d\d))\.?(?:(?:,? ?'?|[/-]| de )(?<dayFirstYear>${YEAR})(?!\.? ?${MONTH_NAME}|[.,]\d))?`,
     String.raw`(?<leadingMonth>${MONTH_NAME})\.?[ /-]?(?<trailingDay>\d\d?)${DAY_SUFFIX}` +
       String.raw`(?:(?:(?: \d\d?:\d\d:\d\d)?[,./-]? ?(?=20\d\d)| ?' ?|/)(?<monthFirstYear>${YEAR})|(?!\d))`,
+    // Without separators, or joined to the number before it.
+    String.raw`(?<compact>(?<![\w#-])\d{8}(?= \d\d?:\d\d)|(?<=\d)\d\d/\d\d/20\d\d)`,
   ].join('|'),
   'gi',
 );
@@ -52,15 +54,22 @@ function parseYear(text: string | undefined): number | undefined {
   return text === undefined ? undefined : 2000 + (Number(text) % 100);
 }
 
-function interpretMatch(match: RegExpExecArray, locale: string): DateParts[] {
-  const { first, second, third, ...named } = match.groups ?? {};
+function splitCompactDate(text: string): string[] {
+  const pattern = /^20\d\d[01]/.test(text) ? /(\d{4})(\d\d)(\d\d)/ : /(\d\d)\/?(\d\d)\/?(20\d\d)/;
+  return pattern.exec(text)?.slice(1) ?? [];
+}
+
+function interpretMatch(match: RegExpExecArray, expectedOrders: FieldOrder[]): DateParts[] {
+  const named = match.groups ?? {};
+  const [first, second, third] = named.compact
+    ? splitCompactDate(named.compact)
+    : [named.first, named.second, named.third];
   if (first === undefined || third === undefined) {
     const month = getMonthNumber(named.leadingMonth ?? named.trailingMonth ?? '');
     const year = parseYear(named.dayFirstYear ?? named.monthFirstYear);
     return [{ year, month, day: Number(named.leadingDay ?? named.trailingDay), isExpectedOrder: true }];
   }
   const fieldsByOrder = { dmy: [third, second, first], mdy: [third, first, second], ymd: [first, second, third] };
-  const expectedOrders = listExpectedOrders(locale);
   return [...new Set<FieldOrder>([...expectedOrders, 'dmy', 'mdy', 'ymd'])].flatMap((order) => {
     const [year = '', month, day] = fieldsByOrder[order];
     const isExpectedOrder = expectedOrders.includes(order);
@@ -69,10 +78,11 @@ function interpretMatch(match: RegExpExecArray, locale: string): DateParts[] {
 }
 
 export function findDates(text: string, locale: string): DateMatch[] {
+  const expectedOrders = listExpectedOrders(locale);
   return [...restoreDigits(removeDiacritics(text)).matchAll(DATE_PATTERN)]
     .map((match) => ({
       match,
-      interpretations: interpretMatch(match, locale).filter(({ year = LEAP_YEAR, month, day }) =>
+      interpretations: interpretMatch(match, expectedOrders).filter(({ year = LEAP_YEAR, month, day }) =>
         isExists(year, month - 1, day),
       ),
     }))

@@ -3,7 +3,7 @@ import type { ExtractedFields } from '@roadtally/domain/scan/extraction';
 import type { ReadingHints } from '../photo-reader';
 import type { TextSpan } from '../text';
 import { CONFIDENCE } from './confidence';
-import { resemblesOtherKind } from './document-kind';
+import { countKindTerms, resemblesOtherKind } from './document-kind';
 import { listVotes, type Vote } from './odometer-votes';
 
 /** Distances since the last known reading, in its unit. */
@@ -13,6 +13,8 @@ const MIN_SCORE = 0.02;
 const LEGIBLE_PROBABILITY = 0.85;
 const DECISIVE_SHARE = 0.8;
 const MIN_AGREEING_VOTES = 3;
+/** Agreeing votes needed to outweigh one equally plausible reading of another value. */
+const VOTES_PER_DISSENT = 4;
 
 function isWithinDistance(value: number, lastOdometer: number | undefined, distance: number): boolean {
   return lastOdometer !== undefined && value >= Math.floor(lastOdometer) && value <= lastOdometer + distance;
@@ -41,13 +43,22 @@ export function parseOdometer(spans: TextSpan[], { lastOdometer }: ReadingHints)
   if (score < MIN_SCORE) return {};
 
   const agreeing = votes.filter((vote) => vote.value === value && vote.weight > 0);
+  const dissenting = votes.filter(
+    (vote) =>
+      vote.value !== value &&
+      vote.cut === 'whole' &&
+      vote.digitCount > 3 &&
+      isWithinDistance(vote.value, lastOdometer, USUAL_DISTANCE),
+  );
   const isAgreed =
-    agreeing.length >= MIN_AGREEING_VOTES &&
+    agreeing.length >= MIN_AGREEING_VOTES + VOTES_PER_DISSENT * dissenting.length &&
     agreeing.some((vote) => vote.probability >= LEGIBLE_PROBABILITY && vote.digitCount > 3) &&
     score >= DECISIVE_SHARE * votes.reduce((sum, vote) => sum + vote.weight, 0);
   if (isWithinDistance(value, lastOdometer, USUAL_DISTANCE)) {
     return { odometer: { value, confidence: isAgreed ? CONFIDENCE.confirmed : CONFIDENCE.likely } };
   }
+  // Outside the expected range, a pump's volume such as 12.540 would pass for a reading.
+  if (countKindTerms(spans, 'fuel') > countKindTerms(spans, 'odometer')) return {};
   const isClear =
     isAgreed && lastOdometer === undefined && agreeing.some((vote) => vote.isLabeled && vote.digitCount > 4);
   return { odometer: { value, confidence: isClear ? CONFIDENCE.clear : CONFIDENCE.guessed } };

@@ -32,7 +32,8 @@ function isSameFigure(a: TextSpan, b: TextSpan): boolean {
 
 export function groupFigures(spans: TextSpan[]): Figure[] {
   const figures: Figure[] = [];
-  for (const span of spans) {
+  // The most legible reading comes first, so that it gives the figure its box.
+  for (const span of spans.toSorted((a, b) => getMeanProbability(b) - getMeanProbability(a))) {
     const [, integer, fraction] = FIGURE.exec(span.text.replaceAll(' ', '')) ?? [];
     if (integer === undefined || integer.length + (fraction?.length ?? 0) < 3) continue;
     const reading = { integer, fraction, weight: getMeanProbability(span) ** 4 };

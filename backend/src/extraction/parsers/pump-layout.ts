@@ -1,5 +1,5 @@
 import { type Box, moveBox } from '../ocr/box';
-import { countDigits, type TextSpan } from '../text';
+import { countDigits, getMeanProbability, type TextSpan } from '../text';
 import { createLabelPattern, normalizeLabel } from './labels';
 
 const DISPLAY_LABEL =
@@ -7,11 +7,15 @@ const DISPLAY_LABEL =
   volume, gallons, litre, liter, litro, litri, abgabe, menge`);
 const MAX_LABEL_LENGTH = 20;
 const MAX_SIDE_LABEL_LENGTH = 8;
+const MAX_SIDE_LABEL_COUNT = 4;
 /** These are in heights of the tallest label or number. */
 const MAX_ANCHOR_DISTANCE = 12;
 const REGION_PADDING = 2;
 /** The usual size of a figure, in heights of the label beside it. */
-const FIGURE_SIZE = { width: 5, height: 1.7 };
+const FIGURE_SIZE = { width: 6.5, height: 1.8 };
+/** The distance between two figures, in heights of their boxes, which overlap. */
+const ROW_PITCH = 0.9;
+const LEGIBLE_PROBABILITY = 0.9;
 
 function isLabel({ text }: TextSpan): boolean {
   return text.length <= MAX_LABEL_LENGTH && DISPLAY_LABEL.test(normalizeLabel(text));
@@ -48,18 +52,25 @@ export function findPumpRegion(spans: TextSpan[]): Box | undefined {
   };
 }
 
-/** Detection often misses seven-segment digits, so this guesses their boxes: beside a label, or stacked on a number. */
-export function predictFigureBoxes(spans: TextSpan[]): Box[] {
+/** Figures are right-aligned, so a unit label on their right marks where every row ends. */
+function predictBesideLabels(spans: TextSpan[]): Box[] {
   const region = findPumpRegion(spans);
   if (region === undefined) return [];
-  const sideLabels = sortByHeight(spans.filter((span) => isLabel(span) && span.text.length <= MAX_SIDE_LABEL_LENGTH));
-  const besideLabels = sideLabels.slice(0, 4).map((label) => {
+  const labels = sortByHeight(spans.filter((span) => isLabel(span) && span.text.length <= MAX_SIDE_LABEL_LENGTH));
+  const unitLabel = labels.find((label) => label.centerX > region.centerX);
+  return labels.slice(0, MAX_SIDE_LABEL_COUNT).map((label) => {
     const [width, height] = [FIGURE_SIZE.width * label.height, FIGURE_SIZE.height * label.height];
-    const direction = label.centerX <= region.centerX ? 1 : -1;
-    return { ...moveBox(label, (direction * (label.width + width)) / 2, 0), width, height };
+    const right = unitLabel ? unitLabel.centerX - unitLabel.width / 2 : label.centerX + label.width / 2 + width;
+    return { ...moveBox(label, right - width / 2 - label.centerX, 0), width, height };
   });
-  const stacked = sortByHeight(spans.filter(isNumber))
+}
+
+/** Detection often misses seven-segment digits, so this guesses their boxes: beside a label, or stacked on a number. */
+export function predictFigureBoxes(overviewSpans: TextSpan[], allSpans: TextSpan[]): Box[] {
+  const stacked = sortByHeight(
+    allSpans.filter((span) => isNumber(span) && getMeanProbability(span) >= LEGIBLE_PROBABILITY),
+  )
     .slice(0, 1)
-    .flatMap((number) => [moveBox(number, 0, -0.95 * number.height), moveBox(number, 0, 0.95 * number.height)]);
-  return [...besideLabels, ...stacked];
+    .flatMap((number) => [-ROW_PITCH, ROW_PITCH].map((pitch) => moveBox(number, 0, pitch * number.height)));
+  return [...predictBesideLabels(overviewSpans), ...stacked];
 }

@@ -31,7 +31,13 @@ function scoreLayout({ box: amount }: Figure, { box: volume }: Figure, maxHeight
   const distance = (volume.centerY - amount.centerY) / height;
   const isAligned = Math.abs(amount.centerX - volume.centerX) < (amount.width + volume.width) / 2;
   if (!isAligned || Math.abs(distance) < 0.5 || Math.abs(distance) > 4) return undefined;
-  return (3 * Math.min(amount.height, volume.height)) / maxHeight + (distance > 0 ? 2 : 0);
+  return (3 * Math.min(amount.height, volume.height)) / maxHeight + (distance > 0 ? 2 : 0) - Math.abs(distance) / 2;
+}
+
+/** Most fuel prices end in nine tenths of a cent, which checks a sale whose price is not in the photo. */
+function impliesNineTenthsPrice(amount: FigureValue, volume: FigureValue): boolean {
+  const nearestPrice = Math.round((100 * amount.value) / volume.value) / 100 - 0.001;
+  return matchesSaleAmount(amount.value, volume, nearestPrice);
 }
 
 function listSales(amountFigure: Figure, volumeFigure: Figure, figures: Figure[], hints: ReadingHints): Sale[] {
@@ -39,7 +45,10 @@ function listSales(amountFigure: Figure, volumeFigure: Figure, figures: Figure[]
   if (layoutScore === undefined) return [];
   const listValues = (figure: Figure, ...decimalCounts: number[]): FigureValue[] =>
     decimalCounts.flatMap((decimals) => listFigureValues(figure, decimals).slice(0, MAX_VALUES_PER_FIGURE));
-  const prices = figures.filter((figure) => figure !== amountFigure && figure !== volumeFigure).flatMap(listUnitPrices);
+  // The product is the same with volume and price swapped, but a price is never between the other two.
+  const prices = figures
+    .filter(({ box }) => (box.centerY - amountFigure.box.centerY) * (box.centerY - volumeFigure.box.centerY) > 0)
+    .flatMap(listUnitPrices);
   const usualVolumeDecimals = hints.currency === 'USD' || hints.currency === 'CAD' ? 3 : 2;
 
   return listValues(amountFigure, getAmountDecimals(hints)).flatMap((amount) =>
@@ -48,10 +57,9 @@ function listSales(amountFigure: Figure, volumeFigure: Figure, figures: Figure[]
       const isPriceInRange = unitPrice >= LOW_PRICE_RANGE.min && unitPrice <= LOW_PRICE_RANGE.max;
       if (volume.value > MAX_VOLUME || (LOW_PRICE_CURRENCIES.has(hints.currency ?? '') && !isPriceInRange)) return [];
       const matchesPrice = prices.some((price) => matchesSaleAmount(amount.value, volume, price));
+      const priceScore = (matchesPrice ? PRICE_MATCH_SCORE : 0) + Number(impliesNineTenthsPrice(amount, volume));
       const voteScore = Math.log(amount.votes * volume.votes) / 2 + (volume.decimals === usualVolumeDecimals ? 0.3 : 0);
-      return [
-        { amount, volume, matchesPrice, score: layoutScore + voteScore + (matchesPrice ? PRICE_MATCH_SCORE : 0) },
-      ];
+      return [{ amount, volume, matchesPrice, score: layoutScore + voteScore + priceScore }];
     }),
   );
 }

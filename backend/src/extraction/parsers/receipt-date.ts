@@ -11,13 +11,15 @@ const DATE_LABEL = createLabelPattern(
   'date, datum, fecha, data, tarikh, tarih, paid, exit, exited, out, ende, ausfahrt',
 );
 const START_LABEL = createLabelPattern('entry, entered, enter, arrival, arrived, in$, from$, start, beginn, einfahrt');
-const DEADLINE_LABEL = createLabelPattern(`exp, expir, valid, until, thru, through, before, ends, due, return, by$,
+const DEADLINE_LABEL =
+  createLabelPattern(`exp, expir, valid, until, good thru, good through, before, ends, due, return, by$,
   since, offer, next, gultig, bis, jusqu, hasta, warranty`);
 const TIME_PATTERN =
   /(?<!\d[:;]?)([01]?\d|2[0-3]) ?[:;] ?([0-5]\d)(?: ?: ?[0-5]\d)?(?!\d)(?: ?([ap])\.?[mhn]?(?![a-z]))?/i;
 const RECENT_DAYS = 100;
 const PLAUSIBLE_DAYS = 400;
-const LEGIBLE_PROBABILITY = 0.8;
+const LEGIBLE_PROBABILITY = 0.85;
+const CERTAIN_PROBABILITY = 0.97;
 const DECISIVE_MARGIN = 1;
 
 interface DateCandidate {
@@ -39,7 +41,8 @@ function listCandidates(row: TextRow, rowIndex: number, dateMatch: DateMatch, to
   const { match, interpretations } = dateMatch;
   const label = normalizeLabel(row.text.slice(0, match.index));
   if (DEADLINE_LABEL.test(label)) return [];
-  const isLegible = getDigitProbability(row.probabilities, match) >= LEGIBLE_PROBABILITY;
+  const probability = getDigitProbability(row.probabilities, match);
+  const isLegible = probability >= LEGIBLE_PROBABILITY;
   const hasTime = TIME_PATTERN.test(row.text.replace(match[0], ' '));
   const contextScore = Number(DATE_LABEL.test(label)) + Number(hasTime) - 2 * Number(START_LABEL.test(label));
 
@@ -53,7 +56,8 @@ function listCandidates(row: TextRow, rowIndex: number, dateMatch: DateMatch, to
 
     const isOrderKnown = parts.isExpectedOrder || interpretations.length === 1;
     const penalty = (isOrderKnown ? 0 : 3) + (year === undefined ? 3 : 0) + (isLegible ? 0 : 0.5);
-    const isClear = isLegible && isOrderKnown && year !== undefined && ageDays <= PLAUSIBLE_DAYS;
+    const maxClearAge = probability >= CERTAIN_PROBABILITY ? PLAUSIBLE_DAYS : RECENT_DAYS;
+    const isClear = isLegible && isOrderKnown && year !== undefined && ageDays <= maxClearAge;
     return [{ date, score: scoreAge(ageDays) + contextScore - penalty, isClear, rowIndex, text: match[0] }];
   });
 }
@@ -95,9 +99,11 @@ export function findReceiptDate(rows: TextRow[], hints: ReadingHints): Pick<Extr
   if (best === undefined) return {};
 
   const hasRival = ranked.some(({ date, score }) => date !== best.date && best.score - score < DECISIVE_MARGIN);
+  const isRecent = countDaysBetween(best.date, hints.today) <= RECENT_DAYS;
+  const unclearConfidence = isRecent ? CONFIDENCE.likely : CONFIDENCE.guessed;
   const clearConfidence = best.isRepeated ? CONFIDENCE.confirmed : CONFIDENCE.clear;
   return {
-    date: { value: best.date, confidence: best.isClear && !hasRival ? clearConfidence : CONFIDENCE.likely },
+    date: { value: best.date, confidence: best.isClear && !hasRival ? clearConfidence : unclearConfidence },
     time: findTime(rows, best),
   };
 }

@@ -14,6 +14,7 @@ export interface ReceiptLine {
 const TAX_TABLE_HEADING = createLabelPattern('summary, analysis, breakdown, tax code, vat rate');
 const TIP_TABLE_HEADING = createLabelPattern('suggest, tip guide, gratuity guide, gratuity example, your convenience');
 const TABLE_ROW_COUNT = 6;
+const MAX_ROUNDING_MINOR = 99;
 /** An amount whose decimal point was lost or misread, such as "12 50" or "12:50". */
 const DAMAGED_AMOUNT = /^(\D*\d{1,4})[ :;-](\d\d)$/;
 
@@ -52,6 +53,9 @@ export function listReceiptLines(rows: TextRow[], format: AmountFormat): Receipt
       return [];
     if (isTotalRole(role) && amounts.length > 1 && isBelow(TAX_TABLE_HEADING))
       return [{ role: 'tax', amount, amounts }];
+
+    // Some tills label the rounded total itself as rounding.
+    if (role === 'rounding' && amount.minor > MAX_ROUNDING_MINOR) return [{ role: 'total', amount, amounts }];
 
     // An amount on a row of its own belongs to the label above it.
     const previous = parsedRows[index - 1];

@@ -16,16 +16,18 @@ export type LineRole =
   | 'item';
 
 const CURRENCY_WORD = /\b(?:rm|myr|usd|cad|gbp|eur|euro|chf|pln|aud|rs|inr|[sef])\b/g;
-const TOTAL = createLabelPattern(`total, tot, ttl, summe, gesamt, suma, sum, razem, jumlah, toplam, celkem, ukupno,
+const TOTAL =
+  createLabelPattern(`total, tot, ttl, summe$, summe inkl, gesamt, suma, sum, razem, jumlah, toplam, celkem, ukupno,
   yhteensa, osszesen, i alt, brutto, gross, ttc, balance, bal, ^net$, ^nett$, nett price, importe, importo`);
 const TAX =
   createLabelPattern(`tax, taxes, taxe, sales tax, vat, gst, cst, hst, pst, qst, sst, cgst, sgst, tps, tvq, tvh, tva,
   mwst, ust, steuer, iva, btw, ptu, moms, mva, kdv, dph`);
-const TAX_INCLUDED = createLabelPattern('inc, incl, includ, inclus, inkl, with, w tax, after, ttc, avec, con iva');
+const TAX_INCLUDED = createLabelPattern('inc, incl, inclu, inkl, with, w tax, after, ttc, avec, con iva');
 const TAX_SHARE = createLabelPattern('total includes, total included, in total, includes, enthalt, davon, dont');
 
 /** The first matching pattern decides. */
 const SPECIFIC_ROLES: [LineRole, RegExp][] = [
+  ['item', createLabelPattern('oil change, exchange, tenders, tenderloin')],
   [
     'ignored',
     createLabelPattern(`saving, saved, you save, points, punkte, rewards, suggest, total qty, tot qty, total quantity,
@@ -50,7 +52,10 @@ const SPECIFIC_ROLES: [LineRole, RegExp][] = [
     after round, after adj, final total, nett total, gesamtbetrag, endbetrag, endsumme, rechnungsbetrag, zu zahlen, zahlbetrag, a payer,
     total ttc, a pagar, da pagare, complessivo, te betalen, do zapłaty, att betala`),
   ],
-  ['rounding', createLabelPattern('round, rnd, adj, adjust, rundung, arrondi, afronding')],
+  [
+    'rounding',
+    createLabelPattern('rounding, rounded, round off, ^round$, rnd, adj, adjust, rundung, arrondi, afronding'),
+  ],
 ];
 const DISCOUNT = createLabelPattern(
   'discount, disc, coupon, voucher, promo, rebate, rabat, remise, rabais, descuento, sconto, korting',

@@ -4,7 +4,7 @@ import { isTotalRole, type LineRole } from './receipt-roles';
 const MAX_ADJUSTMENT_COUNT = 6;
 
 /** A subtotal or total that gives a later line's amount once the lines between them are applied. */
-export interface Derivation {
+interface Derivation {
   base: ReceiptLine;
   result: ReceiptLine;
 }
@@ -45,12 +45,12 @@ export function listDerivations(lines: ReceiptLine[]): Derivation[] {
 
 /** Lists each tendered amount minus the change. */
 export function listNetPayments(lines: ReceiptLine[]): number[] {
-  const change = listValues(lines, 'change').find((value) => value > 0);
+  const change = listValues(lines, 'change').findLast((value) => value > 0);
   return change === undefined ? [] : listValues(lines, 'cash', 'payment', 'finalTotal').map((value) => value - change);
 }
 
 /** Lists net plus tax, whether they are on separate lines or side by side in a tax table. */
-export function listGrossAmounts(lines: ReceiptLine[]): number[] {
+function listGrossAmounts(lines: ReceiptLine[]): number[] {
   const taxes = listValues(lines, 'tax').filter((tax) => tax > 0);
   const tableSums = lines.flatMap(({ amounts }) =>
     amounts.flatMap((net, index) => {
@@ -62,7 +62,7 @@ export function listGrossAmounts(lines: ReceiptLine[]): number[] {
 }
 
 /** Lists the amounts that equal the sum of two or more items and charges above them. */
-export function listItemSums(lines: ReceiptLine[]): number[] {
+function listItemSums(lines: ReceiptLine[]): number[] {
   const sums: number[] = [];
   let [sum, termCount] = [0, 0];
   for (const line of lines) {
@@ -72,4 +72,10 @@ export function listItemSums(lines: ReceiptLine[]): number[] {
     } else if (effect !== 0) [sum, termCount] = [sum + effect, termCount + 1];
   }
   return sums;
+}
+
+/** Lists every total that the receipt's other amounts add up to. */
+export function listSums(lines: ReceiptLine[]): number[] {
+  const derived = listDerivations(lines).map(({ result }) => result.amount.minor);
+  return [...derived, ...listGrossAmounts(lines), ...listItemSums(lines)];
 }

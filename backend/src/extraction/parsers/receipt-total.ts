@@ -1,14 +1,13 @@
 import type { ExtractedField } from '@roadtally/domain/scan/extraction';
 
-import { removeMisreadSymbol } from './amounts';
 import { CONFIDENCE } from './confidence';
+import { correctReceiptLines } from './receipt-corrections';
 import type { ReceiptLine } from './receipt-lines';
-import { isTotalRole } from './receipt-roles';
-import { listDerivations, listGrossAmounts, listItemSums, listNetPayments, listValues } from './receipt-sums';
+import { listDerivations, listNetPayments, listSums, listValues } from './receipt-sums';
 
 const EVIDENCE_WEIGHTS = {
   hasTotalLabel: 4,
-  hasFinalLabel: 1,
+  hasFinalLabel: 1.5,
   hasSubtotalLabel: 0.5,
   equalsPayment: 3,
   equalsNetPayment: 3.5,
@@ -33,24 +32,6 @@ interface Candidate {
   score: number;
 }
 
-function listSums(lines: ReceiptLine[]): number[] {
-  const derived = listDerivations(lines).map(({ result }) => result.amount.minor);
-  return [...derived, ...listGrossAmounts(lines), ...listItemSums(lines)];
-}
-
-/** Drops a first digit that was a currency symbol, where only the shorter value agrees with the other lines. */
-function repairMisreadSymbols(lines: ReceiptLine[]): ReceiptLine[] {
-  const computedValues = [...listSums(lines), ...listNetPayments(lines)];
-  const statedValues = listValues(lines, 'total', 'finalTotal', 'subtotal', 'payment');
-  return lines.map((line) => {
-    const minor = removeMisreadSymbol(line.amount);
-    if (minor === undefined || computedValues.includes(line.amount.minor)) return line;
-    const isSupported = computedValues.includes(minor) || statedValues.includes(minor);
-    const isRepairable = isTotalRole(line.role) || line.role === 'payment';
-    return isSupported && isRepairable ? { ...line, amount: { ...line.amount, minor } } : line;
-  });
-}
-
 function scoreEvidence(evidence: Evidence): number {
   const names = Object.keys(evidence) as (keyof Evidence)[];
   return names.reduce((score, name) => score + (evidence[name] ? EVIDENCE_WEIGHTS[name] : 0), 0);
@@ -66,6 +47,7 @@ function listCandidates(lines: ReceiptLine[]): Candidate[] {
   const prices = [...totals, ...subtotals, ...listValues(lines, 'item')];
   const largestPrice = Math.max(...prices);
   const paidValues = [...totals, ...payments, ...netPayments];
+  const roundedValues = listValues(lines, 'rounding').length > 0 ? paidValues : [...totals, ...netPayments];
   const roundsTo = (exact: number, rounded: number): boolean =>
     exact % CASH_STEP !== 0 && rounded % CASH_STEP === 0 && Math.abs(rounded - exact) < CASH_STEP;
   const supersededValues = listDerivations(lines)
@@ -86,8 +68,8 @@ function listCandidates(lines: ReceiptLine[]): Candidate[] {
         isRepeated: occurrences.length > 1,
         isLargest: Math.abs(value - largestPrice) < CASH_STEP,
         isLegible: occurrences.some((amount) => amount.probability >= LEGIBLE_PROBABILITY),
-        isCashRounded: paidValues.includes(value) && totals.some((total) => roundsTo(total, value)),
-        isSuperseded: supersededValues.includes(value) || paidValues.some((paid) => roundsTo(value, paid)),
+        isCashRounded: roundedValues.includes(value) && totals.some((total) => roundsTo(total, value)),
+        isSuperseded: supersededValues.includes(value) || roundedValues.some((rounded) => roundsTo(value, rounded)),
         isFarBelowSubtotal: subtotals.some((subtotal) => value < subtotal / 2),
       };
       return { value, evidence, score: scoreEvidence(evidence) };
@@ -97,7 +79,7 @@ function listCandidates(lines: ReceiptLine[]): Candidate[] {
 function rateConfidence({ evidence, score }: Candidate, rivalScore: number): number {
   const { hasTotalLabel, equalsPayment, equalsNetPayment, equalsSum, isRepeated, isLargest, isLegible } = evidence;
   const sourceCount = [hasTotalLabel, equalsPayment || equalsNetPayment, equalsSum].filter(Boolean).length;
-  if (sourceCount === 0) return CONFIDENCE.guessed;
+  if (sourceCount === 0) return evidence.hasSubtotalLabel ? CONFIDENCE.likely : CONFIDENCE.guessed;
   if (score - rivalScore < DECISIVE_MARGIN || evidence.isSuperseded) return CONFIDENCE.likely;
   if (sourceCount > 1) return CONFIDENCE.confirmed;
   const isClear = isLegible && isLargest && (hasTotalLabel || equalsNetPayment || (equalsPayment && isRepeated));
@@ -111,7 +93,7 @@ function isContradicted(value: number, lines: ReceiptLine[]): boolean {
 }
 
 export function findReceiptTotal(recognizedLines: ReceiptLine[]): ExtractedField<number> | undefined {
-  const lines = repairMisreadSymbols(recognizedLines);
+  const lines = correctReceiptLines(recognizedLines);
   const [best, rival] = listCandidates(lines).sort((a, b) => b.score - a.score || b.value - a.value);
   if (best === undefined) return undefined;
   const confidence = rateConfidence(best, rival?.score ?? 0);

@@ -1,4 +1,4 @@
-import type { ExtractedFields } from '@roadtally/domain/scan/extraction';
+import type { ExtractedFields, ScanKind } from '@roadtally/domain/scan/extraction';
 
 import type { ReadingHints } from '../photo-reader';
 import type { TextRow } from '../text';
@@ -10,16 +10,21 @@ import { findEarnings } from './statement-earnings';
 import { findStatementPeriod } from './statement-period';
 import { findPlatform } from './statement-platform';
 
+const OTHER_KINDS: ScanKind[] = ['receipt', 'fuel', 'odometer'];
+
 export function parseStatement(rows: TextRow[], hints: ReadingHints): ExtractedFields {
-  if (resemblesOtherKind(rows, 'statement', ['receipt', 'fuel', 'odometer'])) return {};
   const amountMinor = findEarnings(rows, createAmountFormat(hints));
   if (amountMinor === undefined) return {};
-
-  const period = findStatementPeriod(rows, hints);
+  const { periodStart, date } = findStatementPeriod(rows, hints);
   const platform = findPlatform(rows.map((row) => normalizeLabel(row.text)));
-  const hasContext = period.date !== undefined || platform !== undefined;
-  const isPlausible =
-    countKindTerms(rows, 'statement') > 0 ||
-    amountMinor.confidence >= (hasContext ? CONFIDENCE.likely : CONFIDENCE.clear);
-  return isPlausible ? { amountMinor, ...period, platform } : {};
+  const fields = { amountMinor, periodStart, date, platform };
+
+  // Some platforms word their statement as an invoice, but a receipt does not cover several days.
+  if (periodStart?.value !== date?.value) return fields;
+  if (resemblesOtherKind(rows, 'statement', OTHER_KINDS)) return {};
+  if (countKindTerms(rows, 'statement') > 0) return fields;
+
+  const minConfidence = date === undefined && platform === undefined ? CONFIDENCE.clear : CONFIDENCE.likely;
+  const hasOtherWording = OTHER_KINDS.some((kind) => countKindTerms(rows, kind) > 0);
+  return amountMinor.confidence >= minConfidence && !hasOtherWording ? fields : {};
 }
