@@ -112,6 +112,13 @@ test('the daily limit appears in view at the end of a long thread', async ({ sta
   await expect(phone.getText("You've reached the limit of 30 questions a day.")).toBeInViewport();
 });
 
+test('a long answer is shown from its first line', async ({ startDriver }) => {
+  const { phone } = await startDriver({ viewport: { width: 320, height: 568 } });
+  await openAssistant(phone);
+  await sendQuestion(phone, 'This week vs last week');
+  await expect(phone.getText(/^It's a tie on net profit/)).toBeInViewport();
+});
+
 test('the suggestions and the thread have no accessibility violations', async ({ startDriver }) => {
   const { phone } = await startDriver();
   await openAssistant(phone);

@@ -24,11 +24,11 @@ export function MessageBubble({ message }: { message: ChatMessage }): ReactNode 
       <Text variant="strong" selectable>
         {result}
       </Text>
-      {details.length > 0 && (
-        <Text color="secondary" selectable>
-          {details.join('\n')}
+      {details.map((line, index) => (
+        <Text key={index} color="secondary" selectable>
+          {line}
         </Text>
-      )}
+      ))}
     </View>
   );
 }
