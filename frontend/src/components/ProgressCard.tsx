@@ -26,7 +26,7 @@ interface ProgressCardProps {
   percent: number;
   markerPercent?: number;
   barLabel: string;
-  /** Without it, the card heads a detail screen and its amount is larger. */
+  /** Without it, the card heads a detail screen with its whole title and a larger amount. */
   onPress?: () => void;
   testID: string;
   children?: ReactNode;
@@ -40,7 +40,7 @@ export function ProgressCard({ tone, percent, markerPercent, onPress, ...props }
       <Row gap="sm" wrap>
         <IconTile name={props.icon} tone={tone} />
         <Stack gap="none" fill style={{ minWidth: MIN_TITLE_WIDTH }}>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={onPress ? 2 : undefined}>
             {props.title}
           </Text>
           <Text variant="caption" color="secondary">

@@ -28,7 +28,7 @@ function GoalStats({ progress: { remainingMinor, schedule } }: { progress: GoalP
   return <StatRow variant="strong" stats={[remainingStat, ...listScheduleStats()]} />;
 }
 
-/** Without `onPress`, the card heads the detail screen, whose title already names the goal. */
+/** Without `onPress`, the card heads the detail screen. */
 export function GoalCard({ progress, onPress }: { progress: GoalProgress; onPress?: () => void }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatDate, formatPercent } = useFormat();
@@ -37,7 +37,7 @@ export function GoalCard({ progress, onPress }: { progress: GoalProgress; onPres
   return (
     <ProgressCard
       icon={STATUS_ICONS[status]}
-      title={onPress ? goal.name : t('goals.detail.title')}
+      title={goal.name}
       subtitle={
         goal.dueDate === null ? t('goals.card.noDueDate') : t('goals.card.due', { date: formatDate(goal.dueDate) })
       }

@@ -12,6 +12,7 @@ import { SelectField } from '@/components/SelectField';
 import { Row, Stack } from '@/components/Stack';
 import { FormField } from '@/forms/FormField';
 import { useFormat } from '@/i18n/use-format';
+import { useLayout } from '@/theme/use-theme';
 
 import type { GoalFormValues } from '../data/goal-form';
 import type { GoalFields } from '../data/goal-writes';
@@ -70,22 +71,24 @@ export function DueDateField({ control, savedMinor, today }: DueDateFieldProps):
 export function ReminderFields({ control }: { control: GoalControl }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isCompact } = useLayout();
+  const Layout = isCompact ? Stack : Row;
   const weekdayOptions = ISO_WEEKDAYS.map((value) => ({ value, label: formatWeekday(format, value) }));
   const hourOptions = HOURS.map((value) => ({ value, label: formatHour(format, value) }));
   return (
     <Section title={t('goals.detail.reminder')}>
-      <Row align="flex-start">
-        <Stack fill>
+      <Layout align="stretch">
+        <Stack fill={!isCompact}>
           <FormField control={control} name="reminderWeekday">
             {(field) => <SelectField {...field} label={t('goals.editor.reminderDay')} options={weekdayOptions} />}
           </FormField>
         </Stack>
-        <Stack fill>
+        <Stack fill={!isCompact}>
           <FormField control={control} name="reminderHour">
             {(field) => <SelectField {...field} label={t('goals.editor.reminderHour')} options={hourOptions} />}
           </FormField>
         </Stack>
-      </Row>
+      </Layout>
     </Section>
   );
 }

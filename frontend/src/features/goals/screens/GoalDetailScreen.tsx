@@ -58,7 +58,7 @@ function GoalDetail({ progress, history, today }: GoalDetails & { today: Date })
 
   return (
     <Screen
-      title={goal.name}
+      title={t('goals.detail.title')}
       headerActions={<IconButton icon="create-outline" color="accent" label={t('goals.edit')} onPress={openEditor} />}
       footer={
         status === 'archived' ? (

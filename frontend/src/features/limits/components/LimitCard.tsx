@@ -8,7 +8,7 @@ import { StatRow } from '@/components/Stat';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useFormat } from '@/i18n/use-format';
 
-/** Without `onPress`, the card heads the detail screen, whose title already names the limit. */
+/** Without `onPress`, the card heads the detail screen, whose title already names the period. */
 export function LimitCard({ limit, onPress }: { limit: LimitStatus; onPress?: () => void }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatNumber, formatPercent } = useFormat();
@@ -20,7 +20,7 @@ export function LimitCard({ limit, onPress }: { limit: LimitStatus; onPress?: ()
   return (
     <ProgressCard
       icon={getLimitIcon(catalog, budget)}
-      title={onPress ? name : t(`periods.${budget.period}.current`)}
+      title={name}
       subtitle={onPress ? t(`limits.card.${budget.period}`) : t('limits.card.alertAt', { alertPercent })}
       stateLabel={t(`limits.states.${state}`)}
       tone={LIMIT_TONES[state]}

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/Card';
 import { requestConfirmation } from '@/components/ConfirmationHost';
 import { IconButton } from '@/components/IconButton';
-import { getLimitName } from '@/components/limit-display';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
@@ -14,7 +13,6 @@ import { showToast } from '@/components/ToastHost';
 import { TransactionRow } from '@/components/TransactionRow';
 import { LIMIT_TOPICS } from '@/db/limits';
 import { useAction } from '@/hooks/use-action';
-import { useCatalog } from '@/hooks/use-catalog';
 import { useToday } from '@/hooks/use-clock';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { useFormat } from '@/i18n/use-format';
@@ -32,7 +30,6 @@ function LimitDetail({ details, today }: { details: LimitDetails; today: Date })
   const { budget } = limit;
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
-  const catalog = useCatalog();
   const navigation = useNavigation();
   const { store } = useAccount();
   const openExpenses = useOpenLimitExpenses(budget);
@@ -56,7 +53,7 @@ function LimitDetail({ details, today }: { details: LimitDetails; today: Date })
 
   return (
     <Screen
-      title={getLimitName(catalog, budget)}
+      title={t(`limits.card.${budget.period}`)}
       headerActions={
         <>
           <IconButton
