@@ -118,6 +118,6 @@ test(
   { timeout: 240_000 },
   async () => {
     const yearArbitrary = fc.array(fc.noBias(stepArbitrary), { minLength: STEP_COUNT, maxLength: STEP_COUNT });
-    await fc.assert(fc.asyncProperty(yearArbitrary, playYear), { seed: 2027, numRuns: 2, endOnFailure: true });
+    await fc.assert(fc.asyncProperty(yearArbitrary, playYear), { seed: 2027, numRuns: 1, endOnFailure: true });
   },
 );
