@@ -1,5 +1,3 @@
-import { isProActive } from '@roadtally/domain/records/account';
-import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,13 +6,13 @@ import { Card } from '@/components/Card';
 import { IconTile } from '@/components/Icon';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useNow } from '@/hooks/use-clock';
+import { useIsPro } from '@/features/subscription';
 import { useUser } from '@/session/use-user';
 
 export function AccountCard(): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
-  const isPro = isProActive(user, useNow(millisecondsInMinute));
+  const isPro = useIsPro();
   return (
     <Card testID="account-card">
       <Row>

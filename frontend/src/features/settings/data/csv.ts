@@ -1,7 +1,7 @@
 import { formatScaledDecimal, getDecimalSeparator } from '@roadtally/domain/input/decimal';
 import { getCurrencyDecimals } from '@roadtally/domain/money/currencies';
 import type { DisplaySettings } from '@roadtally/domain/records/account';
-import { lightFormat } from 'date-fns/lightFormat';
+import { formatISO9075 } from 'date-fns/formatISO9075';
 import Papa from 'papaparse';
 
 export type ExportSettings = DisplaySettings & { locale: string };
@@ -27,7 +27,9 @@ const SEMICOLON_REGIONS = /-(?:CH|LI)\b/;
 
 /** Returns the date cell and the time cell of `instant`, in the phone's time zone. */
 export function formatDateCells(instant: string | null): string[] {
-  return instant === null ? ['', ''] : lightFormat(new Date(instant), 'yyyy-MM-dd HH:mm').split(' ');
+  if (instant === null) return ['', ''];
+  // Unlike lightFormat, formatISO9075 does not parse a pattern for each row.
+  return formatISO9075(new Date(instant)).slice(0, 'YYYY-MM-DD HH:mm'.length).split(' ');
 }
 
 /** Uses the delimiter and decimal separator that a spreadsheet in `locale` expects. */

@@ -12,6 +12,7 @@ import { Section } from '@/components/Section';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/ToastHost';
+import { useIsPro } from '@/features/subscription';
 import { useAction } from '@/hooks/use-action';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAccount } from '@/session/account';
@@ -30,7 +31,8 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const { t } = useTranslation();
   const services = useServices();
   const account = useAccount();
-  const { email, isPro } = useUser();
+  const { email } = useUser();
+  const isPro = useIsPro();
 
   const deletion = useAction(async () => {
     const isConfirmed = await requestConfirmation({
