@@ -44,11 +44,15 @@ test('a statement of 640.00 adds 28.00 to a week with 612.00 logged', async ({ s
   await expect(phone.getByTestId('net-profit')).toHaveText('$640.00');
 });
 
-test('a statement with a guessed period is saved only after a choice', async ({ startDriver }) => {
+test('a statement without a platform or period is saved only after the user decides', async ({ startDriver }) => {
   const { phone } = await startDriver({ now: SCAN_TIME, changes: buildDailyIncome() });
-  await stubExtraction(phone, { ...STATEMENT_FIELDS, periodStart: undefined });
+  await stubExtraction(phone, { amountMinor: STATEMENT_FIELDS.amountMinor });
   await scanPhoto(phone, 'Income statement');
 
+  await phone.tapButton('Confirm');
+  await expect(phone.getText('Choose the platform that this statement is from.')).toBeVisible();
+
+  await phone.tapOption('DoorDash');
   await phone.tapButton('Confirm');
   await expect(phone.getText(/Choose what to add\.$/)).toBeVisible();
 

@@ -1,4 +1,4 @@
-import { renderReceiptJpeg, createBlankJpeg } from '../support/photo-images';
+import { createBlankJpeg, renderReceiptJpeg } from '../support/photo-images';
 import {
   createUncertainField,
   stubDelayedExtraction,
@@ -78,6 +78,20 @@ test('a low-confidence field is highlighted in words until it is edited', async 
   await expect(warning).toBeHidden();
 });
 
+test('a receipt without a date keeps its amount and merchant, and highlights the capture day', async ({
+  startDriver,
+}) => {
+  const { phone } = await startDriver({ now: SCAN_TIME });
+  await stubExtraction(phone, { ...RECEIPT_FIELDS, date: undefined });
+
+  await scanPhoto(phone);
+
+  await expect(phone.getField('Amount')).toHaveValue('45.67');
+  await expect(phone.getField('Note')).toHaveValue('Harbor Fuel');
+  await expect(phone.getButton(/^Date and time: Jun 14, 2026/)).toBeVisible();
+  await expect(phone.getText(/^No date found/)).toBeVisible();
+});
+
 test('after an extraction error the fields are typed by hand and the photo is kept', async ({ startDriver }) => {
   const { phone } = await startDriver({ now: SCAN_TIME });
   await stubExtractionError(phone, 503, 'reader_unavailable');
@@ -117,54 +131,6 @@ test('Discard leaves no draft, record or file', async ({ startDriver }) => {
   await expect(phone.getText('No records yet')).toBeVisible();
   await expect(phone.getByTestId('scan-draft-row')).toBeHidden();
   expect(await countStoredFiles(phone, account)).toBe(0);
-});
-
-test('an amount typed while the photo is being read stays', async ({ startDriver }) => {
-  const { phone } = await startDriver({ now: SCAN_TIME });
-  const releaseResponses = await stubDelayedExtraction(phone, RECEIPT_FIELDS);
-  await scanPhoto(phone);
-  await phone.tapButton('Type it instead');
-  await phone.fillField('Amount', '50');
-
-  releaseResponses();
-
-  await expect(phone.getField('Note')).toHaveValue('Harbor Fuel');
-  await expect(phone.getField('Amount')).toHaveValue('50');
-  await expect(phone.getText('Read from the photo: $45.67')).toBeVisible();
-  await phone.tapButton('Confirm');
-  await expect(phone.getByTestId('net-profit')).toHaveText('-$50.00');
-});
-
-test('a photo taken offline survives a restart and is read when signal returns', async ({ startDriver }) => {
-  const { phone } = await startDriver({ now: SCAN_TIME });
-  const draftRow = phone.getByTestId('scan-draft-row');
-  await stubExtraction(phone, RECEIPT_FIELDS);
-  await phone.goOffline();
-  await scanPhoto(phone);
-  await expect(phone.getText('Needs connection')).toBeVisible();
-
-  await phone.restart();
-  await expect(draftRow).toContainText('Needs connection');
-  await phone.goOnline();
-
-  await expect(draftRow).toHaveText(/Harbor Fuel.*Ready to review.*\$45\.67/);
-  await expect(phone.getByTestId('net-profit')).toHaveText('$0.00');
-});
-
-test('typed values survive leaving Review and a restart', async ({ startDriver }) => {
-  const { phone } = await startDriver({ now: SCAN_TIME });
-  await stubExtraction(phone, RECEIPT_FIELDS);
-  await scanPhoto(phone);
-  await phone.tapOption('Parking');
-  await phone.fillField('Amount', '18');
-  await phone.tapButton('Back');
-  await expect(phone.getByTestId('scan-draft-row')).toContainText('$18.00');
-
-  await phone.restart();
-  await phone.getByTestId('scan-draft-row').click();
-
-  await expect(phone.getField('Amount')).toHaveValue('18');
-  await expect(phone.getOption('Parking')).toBeChecked();
 });
 
 test('the scan screens have no accessibility violations', async ({ startDriver }) => {

@@ -59,8 +59,11 @@ test('a draft that has not been read highlights nothing', async () => {
   expect((await openReview('receipt', null)).warnings).toEqual({});
 });
 
-test('a statement from an unknown platform selects no platform', async () => {
-  const { values } = await openReview('statement', { platform: { value: 'Lyft', confidence: 1 } });
+test.each([
+  ['an unknown platform', { value: 'Lyft', confidence: 1 }],
+  ['no platform', undefined],
+])('a statement that names %s preselects none', async (_name, platform) => {
+  const { values } = await openReview('statement', { platform });
   expect(values.platformId).toBeNull();
 });
 

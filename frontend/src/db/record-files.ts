@@ -62,14 +62,15 @@ export async function removeOrphanPhotos(db: Database, directory: FileDirectory)
   }
 }
 
-/** Copies a temporary photo in under `id`, then runs `commit`. The copy is removed when either step fails. */
-export async function importPhoto<Result>(
+/** Copies a temporary file in as a record's file, then runs `commit`. The copy is removed when either step fails. */
+export async function importRecordFile<Result>(
   directory: FileDirectory,
   temporaryUri: string,
+  entity: FileEntity,
   id: string,
   commit: () => Promise<Result>,
 ): Promise<Result> {
-  const fileName = getRecordFileName('attachment', id);
+  const fileName = getRecordFileName(entity, id);
   try {
     await directory.importFile(temporaryUri, fileName);
     return await commit();

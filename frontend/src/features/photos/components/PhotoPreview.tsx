@@ -18,17 +18,24 @@ export function PhotoPreview({ uri, height = 160 }: { uri: string; height?: numb
     <Touchable
       aria-label={t('photos.view')}
       onPress={() => navigation.navigate('PhotoViewer', { uri })}
-      style={styles.frame}
+      style={[styles.frame, { height }]}
     >
-      <Image source={uri} accessibilityLabel="" contentFit="contain" cachePolicy="none" style={{ height }} />
+      <Image source={uri} accessibilityLabel="" contentFit="contain" cachePolicy="none" style={styles.image} />
       <View style={styles.zoomIcon}>
-        <IconTile name="expand-outline" size={30} />
+        <IconTile name="expand-outline" size={24} />
       </View>
     </Touchable>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  frame: { borderRadius: RADII.button, overflow: 'hidden', backgroundColor: colors.muted },
-  zoomIcon: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
+  frame: {
+    borderRadius: RADII.input,
+    borderWidth: 1,
+    borderColor: colors.border,
+    overflow: 'hidden',
+    backgroundColor: colors.muted,
+  },
+  image: { flex: 1 },
+  zoomIcon: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
 }));

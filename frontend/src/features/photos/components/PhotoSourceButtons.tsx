@@ -10,6 +10,7 @@ import { useDevice } from '@/device/device';
 import type { PhotoResult, PhotoSource } from '@/device/photos';
 import { useAction } from '@/hooks/use-action';
 import { useAccount } from '@/session/account';
+import { useLayout } from '@/theme/use-theme';
 
 import { pendingPhotoKind } from '../data/pending-photo-kind';
 
@@ -33,6 +34,7 @@ export function PhotoSourceButtons({
   const { t } = useTranslation();
   const { photos } = useDevice();
   const { store } = useAccount();
+  const { isCompact } = useLayout();
   const [activeSource, setActiveSource] = useState<PhotoSource | null>(null);
   const [lastStatus, setLastStatus] = useState<PhotoResult['status'] | 'unreadable' | null>(null);
   const pickPhoto = useAction(async (source: PhotoSource) => {
@@ -61,7 +63,7 @@ export function PhotoSourceButtons({
           fill
           size={size}
           variant="secondary"
-          icon="images-outline"
+          icon={isCompact ? undefined : 'images-outline'}
           label={t(isReplacing ? 'photos.chooseAnother' : 'photos.choose')}
           isBusy={pickPhoto.isRunning && activeSource === 'library'}
           onPress={() => pickPhoto.run('library')}

@@ -1,7 +1,7 @@
 import type { Attachment } from '@roadtally/domain/records/attachments';
 import { z } from 'zod';
 
-import { createAttachment, importPhoto } from '@/db/record-files';
+import { createAttachment, importRecordFile } from '@/db/record-files';
 import type { Writer } from '@/db/writer';
 import type { Account } from '@/session/account';
 
@@ -22,7 +22,7 @@ export async function writeWithPhoto<Result>(
 ): Promise<Result> {
   if (photo?.temporaryUri === undefined) return store.write((writer) => work(writer, photo?.attachmentId ?? null));
 
-  return importPhoto(directory, photo.temporaryUri, photo.attachmentId, () =>
+  return importRecordFile(directory, photo.temporaryUri, 'attachment', photo.attachmentId, () =>
     store.write(async (writer) => {
       await createAttachment(writer, photo.attachmentId, { kind });
       return work(writer, photo.attachmentId);

@@ -35,7 +35,9 @@ const STATE_APPEARANCES: Record<DraftState, StatusAppearance> = {
   unreadable: WARNING_APPEARANCE,
   unavailable: WARNING_APPEARANCE,
 };
-const PHOTO_SIZES = { regular: { width: 112, height: 148 }, compact: { width: 76, height: 100 } };
+// An odometer's form has one field, which leaves room for a photo with legible digits.
+const ODOMETER_PHOTO_HEIGHTS = { regular: 220, compact: 130 };
+const THUMBNAIL_SIZES = { regular: { width: 112, height: 148 }, compact: { width: 76, height: 100 } };
 
 interface DraftSummaryCardProps {
   draft: ScanDraft;
@@ -45,7 +47,7 @@ interface DraftSummaryCardProps {
   odometerRequest?: OdometerRequest;
 }
 
-/** The photo beside the state of its extraction. */
+/** The photo and the state of its extraction. */
 export function DraftSummaryCard({
   draft,
   subtitle,
@@ -59,6 +61,8 @@ export function DraftSummaryCard({
   const { store } = useAccount();
   const retry = useAction(() => store.write((writer) => requeueDraft(writer, draft.id)));
 
+  const layout = isCompact ? 'compact' : 'regular';
+  const isOdometer = draft.kind === 'odometer';
   const state = getDraftState(draft);
   const hasUncertainFields = state === 'done' && uncertainLabels.length > 0;
   const { icon, color } = hasUncertainFields ? WARNING_APPEARANCE : STATE_APPEARANCES[state];
@@ -72,8 +76,9 @@ export function DraftSummaryCard({
 
   return (
     <Card>
+      {isOdometer && <DraftPhoto draftId={draft.id} height={ODOMETER_PHOTO_HEIGHTS[layout]} />}
       <Row gap={isCompact ? 'md' : 'lg'}>
-        <DraftPhoto draftId={draft.id} {...PHOTO_SIZES[isCompact ? 'compact' : 'regular']} />
+        {!isOdometer && <DraftPhoto draftId={draft.id} {...THUMBNAIL_SIZES[layout]} />}
         <Stack gap="sm" fill>
           <Stack gap="none">
             <Text variant="heading" numberOfLines={2}>

@@ -60,6 +60,7 @@ function TransactionReviewForm({
     ...(statement?.periodWarning ? [t('scan.statement.periodStart')] : []),
     ...listUncertainLabels(warnings),
   ];
+  const summary = [amountMinor && format.formatMoney(amountMinor), format.formatDate(date)].filter(Boolean).join(' · ');
   const typeOptions = (['income', 'expense'] as const).map((value) => ({ value, label: t(`terms.${value}`) }));
 
   return (
@@ -72,11 +73,7 @@ function TransactionReviewForm({
         </ReviewFooter>
       }
     >
-      <DraftSummaryCard
-        draft={draft}
-        subtitle={format.formatDate(date, 'weekdayAndDate')}
-        uncertainLabels={uncertainLabels}
-      />
+      <DraftSummaryCard draft={draft} subtitle={summary} uncertainLabels={uncertainLabels} />
       {isStatement && platformId === null && draft.fields?.platform && (
         <NewPlatformBanner name={draft.fields.platform.value} />
       )}

@@ -13,5 +13,5 @@ export const SCAN_KIND_ICONS: Record<ScanKind, IconName> = {
 };
 
 export function getDraftTitle({ kind, fields }: ScanDraft): string {
-  return fields?.merchant?.value ?? i18n.t(`scan.kinds.${kind}.name`);
+  return fields?.merchant?.value ?? fields?.platform?.value ?? i18n.t(`scan.kinds.${kind}.name`);
 }

@@ -51,8 +51,8 @@ export function suggestReviewValues(
     amount: fields.amountMinor === undefined ? '' : formatAmountInput(fields.amountMinor.value, format),
     date: date.value,
     categoryId: category.value ?? defaults.values.categoryId,
-    // A statement that names an unknown platform must not default to the last one used.
-    platformId: fields.platform === undefined ? defaults.values.platformId : platform.value,
+    // A statement filed under the wrong platform would miss the income already logged for it.
+    platformId: draft.kind === 'statement' ? platform.value : defaults.values.platformId,
     shiftId: defaults.shift !== null && date.value >= defaults.shift.startAt ? defaults.shift.id : null,
     note: formatNote(fields, format),
   };

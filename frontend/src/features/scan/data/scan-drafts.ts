@@ -2,7 +2,7 @@ import type { ScanKind } from '@roadtally/domain/scan/extraction';
 import { desc, eq } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
-import { getRecordFileName, importPhoto } from '@/db/record-files';
+import { getRecordFileName, importRecordFile } from '@/db/record-files';
 import { type DraftEdits, scanDrafts } from '@/db/schema/scan';
 import type { Writer } from '@/db/writer';
 import type { Account } from '@/session/account';
@@ -76,7 +76,7 @@ export async function createDraft(
   { temporaryUri, replacedId, ...columns }: NewDraft,
 ): Promise<void> {
   const replacedDraft = replacedId === undefined ? null : await findDraft(store.db, replacedId);
-  await importPhoto(directory, temporaryUri, columns.id, () =>
+  await importRecordFile(directory, temporaryUri, 'attachment', columns.id, () =>
     store.write(async (writer) => {
       await writer.tx
         .insert(scanDrafts)

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { getAmountToAdd } from '@roadtally/domain/scan/reconciliation';
 import { useTranslation } from 'react-i18next';
 
+import { getPlatformOptions } from '@/components/catalog-options';
 import { showToast } from '@/components/ToastHost';
 import { useDevice } from '@/device/device';
 import { rememberChoices, type TransactionFormOutput } from '@/features/ledger';
+import { useCatalog } from '@/hooks/use-catalog';
 import { useFormat } from '@/i18n/use-format';
 import { useAccount } from '@/session/account';
 
@@ -23,6 +25,7 @@ export function useConfirmTransaction(
   const { haptics } = useDevice();
   const navigation = useNavigation();
   const account = useAccount();
+  const hasPlatforms = getPlatformOptions(useCatalog()).length > 0;
 
   function closeReview(message: string): void {
     showToast(message);
@@ -42,6 +45,7 @@ export function useConfirmTransaction(
     // The screen stays interactive during its exit animation.
     if (!navigation.isFocused()) return;
     if (statement === null) return saveAndClose(values);
+    if (values.platformId === null && hasPlatforms) return showToast(t('scan.statement.platformRequired'), 'error');
     if (statement.periodError !== undefined) return showToast(statement.periodError, 'error');
 
     // Read again, because the figure on screen can lag behind an edit or a sync.
