@@ -37,6 +37,11 @@ describe('pump', () => {
     expect(isConfident(parsePump(buildSpans(rows), buildHints({ currency })).amountMinor)).toBe(true);
   });
 
+  test('ignores receipt wording in small print', () => {
+    const smallPrint = ['Receipt', 'See cashier', 'Thank you'].map((text) => buildSpan(text, { height: 12 }));
+    expect(parsePump([...buildSpans(['41.37', '12.540']), ...smallPrint], buildHints()).amountMinor?.value).toBe(4137);
+  });
+
   test('highlights a unanimous amount that no price confirms', () => {
     const spans = buildSpans(['41.37|41.37|41.37|41.37', '12.540|12.540']);
     expect(parsePump(spans, buildHints()).amountMinor?.confidence).toBeLessThan(0.8);

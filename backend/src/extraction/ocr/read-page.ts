@@ -7,9 +7,9 @@ import { recognizeText } from './recognition';
 import { groupRows } from './rows';
 
 const MAX_BOX_COUNT = 400;
-const PROBE_BOX_COUNT = 6;
+const PROBE_BOX_COUNT = 8;
 /** Probes that read this well are upright, so the opposite direction is not tried. */
-const UPRIGHT_PROBABILITY = 0.9;
+const UPRIGHT_LEGIBILITY = 0.75;
 const MIN_SPAN_PROBABILITY = 0.5;
 const LONG_LINE_ASPECT_RATIO = 4;
 const LONG_LINE_WIDTH_SCALE = 0.72;
@@ -28,8 +28,9 @@ async function recognizeCompressed(models: OcrModels, raster: Raster, box: Box):
   return needsFullWidth ? recognizeText(models, raster, box) : span;
 }
 
+/** The exponent lets a few well-read lines outweigh lines that are illegible in both directions. */
 function measureLegibility(spans: TextSpan[]): number {
-  return getMeanProbability({ probabilities: spans.map(getMeanProbability) });
+  return spans.reduce((sum, span) => sum + getMeanProbability(span) ** 4 / spans.length, 0);
 }
 
 /** Reads a printed page or a screenshot at any rotation. */
@@ -43,10 +44,13 @@ export async function readPage(models: OcrModels, raster: Raster, options: PageO
 
   const detection = await detectText(models, raster, options);
   const boxes = detection.boxes.toSorted((a, b) => b.width * b.height - a.width * a.height).slice(0, MAX_BOX_COUNT);
-  const [probeBoxes, otherBoxes] = [boxes.slice(0, PROBE_BOX_COUNT), boxes.slice(PROBE_BOX_COUNT)];
+  // Probes are spread over the larger half, because the very largest can be logos or print from the reverse side.
+  const probeStep = Math.ceil(boxes.length / (2 * PROBE_BOX_COUNT));
+  const probeBoxes = boxes.filter((_, index) => index % probeStep === 0).slice(0, PROBE_BOX_COUNT);
+  const otherBoxes = boxes.filter((box) => !probeBoxes.includes(box));
 
   const forwardProbes = await recognizeBoxes(probeBoxes);
-  const isUpright = measureLegibility(forwardProbes) >= UPRIGHT_PROBABILITY;
+  const isUpright = measureLegibility(forwardProbes) >= UPRIGHT_LEGIBILITY;
   const reversedProbes = isUpright ? [] : await recognizeBoxes(probeBoxes.map(reverseBox));
   const isReversed = measureLegibility(reversedProbes) > measureLegibility(forwardProbes);
 

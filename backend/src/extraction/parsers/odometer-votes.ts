@@ -8,17 +8,13 @@ const TRIP_LABEL = /(?:trip|range|avg)\D{0,4}$/i;
 const ODOMETER_LABEL = /odo|total|\d ?(?:km|mi)(?!\/)/i;
 const MIN_DIGITS = 3;
 const MAX_DIGITS = 7;
-/** Speedometer numerals run together, as in "100120". */
-const DIAL_RUNS = new Set(
-  [10, 20, 30].flatMap((step) =>
-    Array.from({ length: 30 }, (_, index) => [0, 1, 2].map((offset) => 10 * (index + 1) + offset * step)).flatMap(
-      (numerals) => [1, 2, 3].map((count) => numerals.slice(0, count).join('')),
-    ),
-  ),
+/** A speedometer's numerals in order. Recognition joins neighbors, as in "100120". */
+const DIAL_SEQUENCES = [10, 20, 30].map((step) =>
+  Array.from({ length: 300 / step }, (_, index) => (index + 1) * step).join(''),
 );
 
 /** How a value was cut from the recognized digits. */
-export type Cut = 'whole' | 'withoutTenths' | 'fragment';
+type Cut = 'whole' | 'withoutTenths' | 'fragment';
 const CUT_WEIGHTS: Record<Cut, number> = { whole: 1, withoutTenths: 0.7, fragment: 0.35 };
 
 export interface Vote {
@@ -47,7 +43,7 @@ export function listVotes(span: TextSpan): Vote[] {
     const { integer = '', tenths } = match.groups ?? {};
     const digits = integer.replace(/\D/g, '');
     if (TRIP_LABEL.test(text.slice(0, match.index))) return [];
-    const isDialRun = DIAL_RUNS.has(String(Number(digits))) && !isLabeled;
+    const isDialRun = !isLabeled && DIAL_SEQUENCES.some((sequence) => sequence.includes(digits));
     const contextWeight = (isDialRun ? 0.05 : 1) * (tenths === undefined ? 1 : 0.5) * (isLabeled ? 1.3 : 1);
     const probabilities = span.probabilities.slice(match.index).filter((_, index) => /\d/.test(integer.charAt(index)));
 

@@ -13,8 +13,7 @@ const MIN_SCORE = 0.02;
 const LEGIBLE_PROBABILITY = 0.85;
 const DECISIVE_SHARE = 0.8;
 const MIN_AGREEING_VOTES = 3;
-/** Agreeing votes needed to outweigh one equally plausible reading of another value. */
-const VOTES_PER_DISSENT = 4;
+const MIN_DISSENT_PROBABILITY = 0.5;
 
 function isWithinDistance(value: number, lastOdometer: number | undefined, distance: number): boolean {
   return lastOdometer !== undefined && value >= Math.floor(lastOdometer) && value <= lastOdometer + distance;
@@ -43,15 +42,13 @@ export function parseOdometer(spans: TextSpan[], { lastOdometer }: ReadingHints)
   if (score < MIN_SCORE) return {};
 
   const agreeing = votes.filter((vote) => vote.value === value && vote.weight > 0);
-  const dissenting = votes.filter(
-    (vote) =>
-      vote.value !== value &&
-      vote.cut === 'whole' &&
-      vote.digitCount > 3 &&
-      isWithinDistance(vote.value, lastOdometer, USUAL_DISTANCE),
-  );
+  // A display's 1 and 7 can be confused in most readings, so a majority does not settle a disagreement.
+  const isDisputed = votes
+    .filter((vote) => vote.cut === 'whole' && vote.digitCount > 3 && vote.probability >= MIN_DISSENT_PROBABILITY)
+    .some((vote) => vote.value !== value && isWithinDistance(vote.value, lastOdometer, USUAL_DISTANCE));
   const isAgreed =
-    agreeing.length >= MIN_AGREEING_VOTES + VOTES_PER_DISSENT * dissenting.length &&
+    agreeing.length >= MIN_AGREEING_VOTES &&
+    !isDisputed &&
     agreeing.some((vote) => vote.probability >= LEGIBLE_PROBABILITY && vote.digitCount > 3) &&
     score >= DECISIVE_SHARE * votes.reduce((sum, vote) => sum + vote.weight, 0);
   if (isWithinDistance(value, lastOdometer, USUAL_DISTANCE)) {

@@ -16,6 +16,10 @@ const MAX_UNLABELED_FIGURE_COUNT = 4;
 /** Currencies in which a liter or a gallon costs between the bounds below. */
 const LOW_PRICE_CURRENCIES = new Set(['USD', 'CAD', 'EUR', 'GBP', 'CHF', 'AUD', 'NZD', 'MYR', 'PLN', 'BRL']);
 const LOW_PRICE_RANGE = { min: 0.8, max: 9 };
+const SMALL_PRINT_RATIO = 0.4;
+const MAX_PRICE_HEIGHT_RATIO = 1.2;
+/** Stray readings are so many that a few of them match a price by chance. */
+const MIN_CONFIRMED_VOTES = 0.8;
 const PRICE_MATCH_SCORE = 3;
 
 interface Sale {
@@ -48,6 +52,7 @@ function listSales(amountFigure: Figure, volumeFigure: Figure, figures: Figure[]
   // The product is the same with volume and price swapped, but a price is never between the other two.
   const prices = figures
     .filter(({ box }) => (box.centerY - amountFigure.box.centerY) * (box.centerY - volumeFigure.box.centerY) > 0)
+    .filter(({ box }) => box.height <= MAX_PRICE_HEIGHT_RATIO * amountFigure.box.height)
     .flatMap(listUnitPrices);
   const usualVolumeDecimals = hints.currency === 'USD' || hints.currency === 'CAD' ? 3 : 2;
 
@@ -68,7 +73,9 @@ function listSales(amountFigure: Figure, volumeFigure: Figure, figures: Figure[]
 export function parsePump(spans: TextSpan[], hints: ReadingHints): ExtractedFields {
   const allFigures = groupFigures(spans).sort((a, b) => b.box.height - a.box.height);
   const hasLabels = countKindTerms(spans, 'fuel') > 0;
-  if (resemblesOtherKind(spans, 'fuel', ['receipt', 'statement', 'odometer'])) return {};
+  // A pump's small print has receipt wording too, such as "See cashier".
+  const largeSpans = spans.filter(({ height }) => height >= SMALL_PRINT_RATIO * (allFigures[0]?.box.height ?? 0));
+  if (resemblesOtherKind(largeSpans, 'fuel', ['receipt', 'statement', 'odometer'])) return {};
   if (!hasLabels && allFigures.length > MAX_UNLABELED_FIGURE_COUNT) return {};
 
   const figures = allFigures.slice(0, MAX_FIGURE_COUNT);
@@ -83,7 +90,8 @@ export function parsePump(spans: TextSpan[], hints: ReadingHints): ExtractedFiel
       : {};
   }
   // A ghost segment can make every reading agree on a wrong digit, so only volume × price confirms a sale.
-  const confidence = sale.matchesPrice ? CONFIDENCE.confirmed : CONFIDENCE.likely;
+  const isConfirmed = sale.matchesPrice && Math.min(sale.amount.votes, sale.volume.votes) >= MIN_CONFIRMED_VOTES;
+  const confidence = isConfirmed ? CONFIDENCE.confirmed : CONFIDENCE.likely;
   return {
     amountMinor: { value: Math.round(sale.amount.value * 10 ** decimals), confidence },
     volume: { value: sale.volume.value, confidence },

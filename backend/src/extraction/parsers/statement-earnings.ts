@@ -3,7 +3,7 @@ import type { ExtractedField } from '@roadtally/domain/scan/extraction';
 import type { TextRow, TextSpan } from '../text';
 import { type Amount, type AmountFormat, findAmounts, removeMisreadSymbol } from './amounts';
 import { CONFIDENCE } from './confidence';
-import { normalizeLabel } from './labels';
+import { createLabelPattern, normalizeLabel } from './labels';
 import { MONTH_NAME } from './month-names';
 import { type AmountRole, classifyStatementLabel } from './statement-roles';
 
@@ -25,6 +25,7 @@ const MAX_SUM_TERMS = 10;
 const LEGIBLE_PROBABILITY = 0.9;
 /** A whole number counts as money only when it stands alone, apart from a currency symbol or code. */
 const LONE_NUMBER = new RegExp(String.raw`^(?!.*${MONTH_NAME})\D{0,5}\d[\d., ]{0,14}\D{0,3}$`, 'i');
+const BUTTON_LABEL = createLabelPattern('^cash out, ^withdraw$, ^transfer$, ^view, ^see');
 
 interface LabeledAmount extends Amount {
   role: AmountRole;
@@ -37,7 +38,9 @@ function classifyCaption(span: TextSpan, captions: TextSpan[], isLarge: boolean)
     .filter((caption) => Math.abs(caption.centerX - span.centerX) < (caption.width + span.width) / 2)
     .filter((caption) => measureDistance(caption) < 1.5 * (caption.height + span.height))
     .sort((a, b) => measureDistance(a) - measureDistance(b))
-    .map((caption) => classifyStatementLabel(normalizeLabel(caption.text)));
+    .map((caption) => normalizeLabel(caption.text))
+    .filter((label) => !BUTTON_LABEL.test(label))
+    .map(classifyStatementLabel);
   // Beside a large figure, text such as "42 trips" is a statistic and not its label.
   return roles.find((role) => role !== 'unlabeled' && !(isLarge && role === 'component')) ?? 'unlabeled';
 }

@@ -5,11 +5,11 @@ export type AmountRole =
   'netEarnings' | 'totalEarnings' | 'earnings' | 'payout' | 'component' | 'excluded' | 'unlabeled';
 
 const EARNINGS =
-  createLabelPattern(`earn, earnings, earned, income, revenue, you made, zarob, przychod, dochod, einnahmen, verdien, umsatz,
+  createLabelPattern(`earn, earnings, earned, income, revenue, you made, take home, zarob, przychod, dochod, einnahmen, verdien, umsatz,
   revenus, gains, chiffre d affaires, ganancia, ganaste, ingresos, ganhos, rendimento, guadagn, inkomsten, castig, venit, kazanc, pendapatan`);
 const TOTAL = createLabelPattern('total, łaczn, całkowit, razem, suma, gesamt, summe, toplam, jumlah');
 const NET = createLabelPattern(
-  'net, nets, netto, netas, netos, netti, liquido, your, twoj, dein, deine, ihre, vos, tus, seus',
+  'net, nets, netto, netas, netos, netti, liquido, your, twoj, twoje, dein, deine, ihre, vos, tus, seus',
 );
 const PERIOD =
   createLabelPattern(`this week, this month, this dash, today, ^week$, diese woche, heute, cette semaine, esta semana, hoy, hoje,
@@ -18,7 +18,7 @@ const PAYOUT = createLabelPattern('payout, payment, deposit, paid, wypłat, ausz
 const EXCLUDED =
   createLabelPattern(`balance, wallet, available, pending, cash, withdraw, transfer, instant pay, fast pay, express pay, owe, owed,
   customer pa, customers pa, customer fare, customer price, rider pa, riders pa, rider fare, passenger pa, passengers pa, passenger fare,
-  year to date, ytd, lifetime, all time, last week, previous, average, avg, per hour, per trip, per order, per delivery, per mile, hourly,
+  year to date, ytd, lifetime, all time, average, avg, per hour, per trip, per order, per delivery, per mile, hourly,
   goal, target, up to, saldo, gotow, oczekuj, do wypłac, wpłac, sredni, na godz, guthaben, kontostand, bargeld, barzahlung, durchschnitt,
   pro stunde, solde, especes, moyenne, efectivo, disponi, promedio, retirar, dinheiro`);
 const COMPONENT =
@@ -26,12 +26,14 @@ const COMPONENT =
   commission, expense, refund, deduction, contribution, other, delivery pay, order pay, batch pay, dash pay, trip earning, ride earning, order earning,
   delivery earning, batch earning, miles, km, distance, hours, time, trips, orders, deliveries, points, rating,
   napiw, za dostaw, opłat, podat, korekt, prowizj, trinkgeld, gebuhr, steuer, provision, pourboire, frais, propina, tarifa, gorjeta`);
+const EARLIER_PERIOD = createLabelPattern('last week, last month, previous');
 const INCLUDING = createLabelPattern('inc, incl, including, inkl, with, after');
 
 /** Classifies the output of `normalizeLabel`. */
 export function classifyStatementLabel(label: string): AmountRole {
   if (EXCLUDED.test(label)) return 'excluded';
   if (COMPONENT.test(label) && !INCLUDING.test(label)) return 'component';
+  if (EARLIER_PERIOD.test(label)) return 'unlabeled';
   const isEarnings = EARNINGS.test(label);
   const isPay = isEarnings || /\bpay\b/.test(label);
   if (isPay && NET.test(label)) return 'netEarnings';
