@@ -26,7 +26,7 @@ export interface Rereading extends RecognitionOptions {
 }
 
 /** An upright photo of a pump or a dashboard, and the text found on it. */
-export interface Display {
+interface Display {
   raster: Raster;
   spans: TextSpan[];
 }
