@@ -38,10 +38,15 @@ describe('addPlatform', () => {
 describe('deleteCategory', () => {
   beforeEach(() => insertChanges(store, [buildExpense(3000), buildExpense(4000), FUEL_LIMIT]));
 
-  it('moves expenses and limits to the replacement', async () => {
+  it('moves expenses to the replacement', async () => {
     await store.write((writer) => deleteCategory(writer, FUEL_ID, CHARGING_ID));
     const [firstUsage] = await listCategoryUsage(store.db);
-    expect(firstUsage).toMatchObject({ category: { id: CHARGING_ID }, expenseCount: 2, limitCount: 1 });
+    expect(firstUsage).toMatchObject({ category: { id: CHARGING_ID }, expenseCount: 2 });
+  });
+
+  it("deletes the category's limits", async () => {
+    await store.write((writer) => deleteCategory(writer, FUEL_ID, CHARGING_ID));
+    expect(await listRecords(store.db, 'budget')).toEqual([]);
   });
 
   it('queues every moved record for sync', async () => {

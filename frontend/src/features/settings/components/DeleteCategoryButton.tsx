@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { getCategoryOptions } from '@/components/catalog-options';
 import { ChipField } from '@/components/ChipField';
@@ -9,12 +10,10 @@ import { Sheet } from '@/components/Sheet';
 import { showToast } from '@/components/ToastHost';
 import { useAction } from '@/hooks/use-action';
 import { useCatalog } from '@/hooks/use-catalog';
-import { useFormat } from '@/i18n/use-format';
 import { useAccount } from '@/session/account';
 
 import { type CategoryUsage, deleteCategory } from '../data/categories';
 import { useCategoryUsage } from '../hooks/use-category-usage';
-import { describeCategoryUsage } from './category-usage-text';
 
 interface DeleteCategorySheetProps {
   usage: CategoryUsage;
@@ -24,20 +23,17 @@ interface DeleteCategorySheetProps {
 
 function DeleteCategorySheet({ usage, onConfirm, onClose }: DeleteCategorySheetProps): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const options = getCategoryOptions(useCatalog()).filter((option) => option.value !== usage.category.id);
   const [replacementId, setReplacementId] = useState<string | null>(null);
-  const isInUse = usage.expenseCount + usage.limitCount > 0;
-  const message = isInUse
-    ? t('settings.categories.deleteUsed', { usage: describeCategoryUsage(usage, format) })
-    : t('settings.categories.deleteUnused');
+  const hasExpenses = usage.expenseCount > 0;
+  const message = t(hasExpenses ? 'settings.categories.deleteUsed' : 'settings.categories.deleteUnused');
 
   const footer = (
     <>
       <Button
         variant="danger"
-        label={t(isInUse ? 'settings.categories.moveAndDelete' : 'common.delete')}
-        isDisabled={isInUse && replacementId === null}
+        label={t(hasExpenses ? 'settings.categories.moveAndDelete' : 'common.delete')}
+        isDisabled={hasExpenses && replacementId === null}
         onPress={() => onConfirm(replacementId)}
       />
       <Button variant="text" label={t('common.cancel')} onPress={onClose} />
@@ -51,7 +47,10 @@ function DeleteCategorySheet({ usage, onConfirm, onClose }: DeleteCategorySheetP
       onClose={onClose}
       footer={footer}
     >
-      {isInUse && (
+      {usage.limitCount > 0 && (
+        <Banner tone="warning" message={t('settings.categories.deleteLimits', { count: usage.limitCount })} />
+      )}
+      {hasExpenses && (
         <ChipField
           label={t('settings.categories.replacement')}
           options={options}

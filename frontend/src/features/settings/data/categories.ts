@@ -38,16 +38,18 @@ export async function listCategoryUsage(db: Database): Promise<CategoryUsage[]> 
   }));
 }
 
-/** Moves the expenses and limits of the category `sourceId` to the category `targetId`. */
-async function moveCategoryRecords(writer: Writer, sourceId: string, targetId: string): Promise<void> {
+/** Moves the expenses of the category `sourceId` to the category `targetId`. */
+async function moveExpenses(writer: Writer, sourceId: string, targetId: string): Promise<void> {
   const target = await findRecord(writer.tx, 'category', targetId);
   if (target === null) throw new RecordDeletedError('category', targetId);
   await writer.updateWhere('transaction', eq(transactions.categoryId, sourceId), { categoryId: targetId });
-  await writer.updateWhere('budget', eq(budgets.categoryId, sourceId), { categoryId: targetId });
 }
 
-/** `replacementId` is null only for a category that nothing uses. */
+/** Also deletes the category's limits. `replacementId` is null only for a category without expenses. */
 export async function deleteCategory(writer: Writer, id: string, replacementId: string | null): Promise<void> {
-  if (replacementId !== null) await moveCategoryRecords(writer, id, replacementId);
+  if (replacementId !== null) await moveExpenses(writer, id, replacementId);
+  for (const budget of await listRecords(writer.tx, 'budget', eq(budgets.categoryId, id))) {
+    await writer.delete('budget', budget.id);
+  }
   await writer.delete('category', id);
 }
