@@ -9,7 +9,7 @@ import type { StoreChange } from '@/db/store';
 import type { Account } from '@/session/account';
 import type { Services } from '@/session/services';
 
-import { invalidateTopics } from './query-client';
+import { startQueryInvalidation } from './query-invalidation';
 
 // Picks up a second phone's changes while this one stays open on a dashboard mount.
 const POLL_INTERVAL_MS = 2 * millisecondsInMinute;
@@ -23,8 +23,7 @@ export function startAccountListeners(
   const { store, directory, api, sync } = account;
   let lastRefreshTime = 0;
 
-  function handleStoreChange({ topics }: StoreChange): void {
-    void invalidateTopics(queryClient, topics);
+  function removeDeletedFiles({ topics }: StoreChange): void {
     if (FILE_ENTITIES.some((entity) => topics.has(entity)))
       removeDeletedRecordFiles(store.db, directory).catch(console.error);
   }
@@ -39,7 +38,8 @@ export function startAccountListeners(
     );
   }
 
-  const unsubscribeStore = store.subscribe(handleStoreChange);
+  const stopInvalidation = startQueryInvalidation(account, queryClient);
+  const unsubscribeStore = store.subscribe(removeDeletedFiles);
   const unsubscribeNetwork = device.network.subscribe((isConnected) => isConnected && syncAndRefresh());
   const unsubscribeSession = sessions.state.subscribe(({ session }, previous) => {
     if (session !== null && session.token !== previous.session?.token) sync.requestSync();
@@ -49,6 +49,7 @@ export function startAccountListeners(
   syncAndRefresh();
 
   return () => {
+    stopInvalidation();
     unsubscribeStore();
     unsubscribeNetwork();
     unsubscribeSession();

@@ -1,7 +1,6 @@
-import { MutationCache, type Query, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { ApiError, ConnectionError } from '@/api/client';
-import type { Topic } from '@/db/database';
 
 /** The screen only says that something failed; the log keeps the cause. */
 function logUnexpectedError(error: Error): void {
@@ -19,11 +18,4 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-}
-
-export async function invalidateTopics(queryClient: QueryClient, topics: ReadonlySet<Topic>): Promise<void> {
-  const predicate = (query: Query): boolean => query.meta?.topics.some((topic) => topics.has(topic)) ?? false;
-  // Invalidation alone would reuse a first fetch that started before the write.
-  await queryClient.cancelQueries({ predicate });
-  await queryClient.invalidateQueries({ predicate });
 }

@@ -15,8 +15,8 @@ import type { ScreenMap } from '@/navigation/routes';
 
 import { TabNavigator } from './TabNavigator';
 
-/** The first entry is the initial route. */
-export const SIGNED_IN_SCREENS: ScreenMap = {
+/** The first entry is the initial route. The type fails compilation when a declared route has no screen. */
+export const SIGNED_IN_SCREENS: Required<ScreenMap> = {
   Tabs: TabNavigator,
   ...accountScreens,
   ...assistantScreens,

@@ -1,6 +1,7 @@
 export const sync = {
   title: 'Sync',
   synced: 'Synced',
+  syncing: 'Syncing',
   offline: 'Offline',
   waiting: '{{count}} to sync',
   attention: 'Not synced',

@@ -13,15 +13,22 @@ export function SyncIndicator(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const failure = useSyncStatus('failure');
+  const isPulling = useSyncStatus('progress') !== null;
   const { recordCount, fileCount } = useUnsyncedCounts();
   const needsAttention = useRejectedItems().length > 0 || (failure !== null && failure !== 'offline');
   const count = recordCount + fileCount;
   const openDetails = (): void => navigation.navigate('SyncStatus');
 
-  if (count === 0 && failure === null)
+  if (count === 0 && failure === null && !isPulling)
     return <IconButton icon="cloud-done-outline" color="secondary" label={t('sync.synced')} onPress={openDetails} />;
 
-  const label = count > 0 ? t('sync.waiting', { count }) : t(needsAttention ? 'sync.attention' : 'sync.offline');
+  function getLabel(): string {
+    if (count > 0) return t('sync.waiting', { count });
+    if (failure === null) return t('sync.syncing');
+    return t(needsAttention ? 'sync.attention' : 'sync.offline');
+  }
+
+  const label = getLabel();
   return (
     <Touchable aria-label={label} onPress={openDetails} style={{ minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' }}>
       <Badge
