@@ -30,7 +30,7 @@ export function matchTransactions(userId: string, range: TimeRange, scope: Total
 }
 
 /** A shift belongs to the range in which it started. */
-export function listShiftsInRange(db: Database, userId: string, range: TimeRange): Promise<Shift[]> {
+function listShiftsInRange(db: Database, userId: string, range: TimeRange): Promise<Shift[]> {
   return selectRecords(
     db,
     'shift',
