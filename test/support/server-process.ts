@@ -7,8 +7,8 @@ import type { Config } from '@roadtally/backend/config';
 import { ROOT_DIRECTORY } from '../../dev/server/dev-config';
 
 /** Starts the production entry point in a child process and waits until it listens. */
-export async function startServerProcess(config: Config) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'backend/src/main.ts'], {
+export async function startServerProcess(config: Config, nodeArguments = ['--import', 'tsx', 'backend/src/main.ts']) {
+  const child = spawn(process.execPath, nodeArguments, {
     cwd: ROOT_DIRECTORY,
     env: { ...process.env, ...config, PORT: String(config.PORT) },
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -23,6 +23,7 @@ export async function startServerProcess(config: Config) {
 
   return {
     port,
+    pid: child.pid,
     url: `http://127.0.0.1:${port}`,
     /** Sends `signal` and resolves with the exit code. */
     stop: (signal: NodeJS.Signals) => {
