@@ -1,5 +1,6 @@
 import { answerQuestion } from '@roadtally/backend/assistant/answer-question';
 import { getDefaultCategoryId } from '@roadtally/domain/records/default-categories';
+import type { Change } from '@roadtally/domain/sync/protocol';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 
@@ -126,4 +127,43 @@ it('words every combination of measure, operation, filter and period', async () 
     }),
     { seed: 1, numRuns: 400 },
   );
+});
+
+async function createUserWith(changes: Change[]) {
+  const { user, pushChanges } = await createAccount(server.url);
+  await pushChanges([...buildOnboardingChanges(user.id), ...changes]);
+  return user;
+}
+
+it("reads '25 as a year", async () => {
+  expect(await getAnswer("how much did i make in may '25")).toContain('May 2025');
+});
+
+it('does not rank an unfinished week lowest', async () => {
+  const user = await createUserWith([
+    buildIncome(5000, { date: getInstant('06-01T09:00') }),
+    buildIncome(9000, { date: getInstant('06-09T09:00') }),
+    buildIncome(100, { date: getInstant('06-16T09:00') }),
+  ]);
+  expect(await getAnswer('lowest earning week', { user })).toMatch(/^[^\n]*\$50\.00/);
+});
+
+it('leaves shifts without a distance out of a rate per mile', async () => {
+  const date = getInstant('06-16T09:00');
+  const unmeasured = buildShift({ startAt: date, endAt: date });
+  const user = await createUserWith([
+    buildShift({ startAt: date, endAt: date, manualDistance: 10 }),
+    unmeasured,
+    buildIncome(2000, { date }),
+    buildIncome(20_000, { date, shiftId: unmeasured.record.id }),
+  ]);
+  expect(await getAnswer('net per mile this week', { user })).toMatch(/^[^\n]*\$2\.00/);
+});
+
+it('does not answer a question about fuel with a renamed category', async () => {
+  const user = await createUserWith([
+    buildChange('category', { id: FUEL_ID, name: 'Car rental', kind: 'fuel' }),
+    buildExpense(90_000, { date: getInstant('06-16T09:00') }),
+  ]);
+  expect(await getAnswer('fuel this month', { user })).not.toContain('$');
 });

@@ -1,7 +1,7 @@
 import { type ComputeContext, computeFigures, computeMetric, countElapsedPeriods } from './compute/figures';
 import { type Group, groupSummary } from './compute/groups';
 import { computeGoals, computeLimits } from './compute/planning';
-import { computeEntries, computeEntry, rankEntries } from './compute/ranking';
+import { computeEntries, computeEntry, rankEntries, selectRankedGroups } from './compute/ranking';
 import { isExpenseMeasure, type Metric, type Query, type QueryOf, type Selection } from './query';
 import type { AccountSummary } from './summary/account-summary';
 import { loadLedgerSummary, type SummarySource } from './summary/ledger-summary';
@@ -67,12 +67,15 @@ async function runRanking(query: QueryOf<'ranking'>, context: QueryContext): Pro
   const groups = groupSummary(summary, dimension, context.account);
   const results = rankings.map((ranking) => ({
     ...ranking,
-    ...rankEntries(computeEntries(groups, ranking.metric, selection.range, context), ranking.order),
+    ...rankEntries(
+      computeEntries(selectRankedGroups(groups, ranking, context.today), ranking.metric, selection.range, context),
+      ranking.order,
+    ),
   }));
   return {
     lines: describeRankings(results, query, context.formatter),
     notes: [
-      ...listRankingNotes(query, context.today),
+      ...listRankingNotes(query),
       ...listNotes(metrics, summary.shifts, dimension === 'platform' || selection.platforms !== null),
     ],
   };

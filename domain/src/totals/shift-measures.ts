@@ -41,3 +41,8 @@ export function sumDurationMs(shifts: readonly ShiftTimes[], now: Date): number 
   }
   return durationMs;
 }
+
+/** The money linked to these shifts is left out of rates per distance, which it would otherwise inflate. */
+export function listUnmeasuredShiftIds(shifts: readonly (ShiftDistanceFields & { id: string })[]): string[] {
+  return shifts.filter((shift) => getShiftDistanceM(shift) === null).map((shift) => shift.id);
+}

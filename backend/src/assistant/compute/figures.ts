@@ -1,6 +1,12 @@
 import type { DistanceUnit } from '@roadtally/domain/records/fields';
 import { getPeriod, type PeriodKind } from '@roadtally/domain/time/periods';
-import { addMoneySums, computeDistanceRate, computeHourlyRate, computeTotals } from '@roadtally/domain/totals/totals';
+import {
+  addMoneySums,
+  computeDistanceRate,
+  computeHourlyRate,
+  computeNetMinor,
+  computeTotals,
+} from '@roadtally/domain/totals/totals';
 import { daysInWeek, monthsInYear } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
@@ -15,7 +21,11 @@ export interface ComputeContext {
 }
 
 /** Money is in minor units, duration in milliseconds and distance in meters (null when unknown). */
-export type Figures = Record<Exclude<Measure, 'distance'>, number> & { distance: number | null };
+export type Figures = Record<Exclude<Measure, 'distance'>, number> & {
+  distance: number | null;
+  /** The money without the shifts of unknown distance, for rates per distance. */
+  measured: Record<'income' | 'expense' | 'net', number>;
+};
 
 export interface MetricValue {
   metric: Metric;
@@ -27,11 +37,17 @@ export interface MetricValue {
 
 export function computeFigures({ rows, shifts }: Omit<LedgerSummary, 'days'>, now: Date): Figures {
   const totals = computeTotals(addMoneySums(rows), shifts, now);
+  const measuredSums = addMoneySums(rows.filter((row) => !row.isUnmeasured));
   const workedItems = [...shifts, ...rows.filter((row) => row.incomeMinor > 0)];
   return {
     income: totals.incomeMinor,
     expense: totals.expenseMinor,
     net: totals.netMinor,
+    measured: {
+      income: measuredSums.incomeMinor,
+      expense: measuredSums.expenseMinor,
+      net: computeNetMinor(measuredSums),
+    },
     distance: totals.distanceM,
     duration: totals.durationMs,
     shiftCount: totals.shiftCount,
@@ -63,10 +79,11 @@ function getDivisor(per: RateUnit, figures: Figures, range: DateRange, allTime: 
 
 export function computeMetric(
   metric: Metric,
-  figures: Figures,
+  allFigures: Figures,
   range: DateRange,
   context: ComputeContext,
 ): MetricValue {
+  const figures = metric.per === 'distance' ? { ...allFigures, ...allFigures.measured } : allFigures;
   const total = figures[metric.measure];
   if (metric.per === null) return { metric, figures, value: total, divisor: null };
 

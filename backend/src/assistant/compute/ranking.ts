@@ -1,4 +1,4 @@
-import type { DateRange, Metric, Order } from '../query';
+import type { DateRange, Metric, Order, Ranking } from '../query';
 import { type ComputeContext, computeFigures, computeMetric, type MetricValue } from './figures';
 import type { Group } from './groups';
 
@@ -37,4 +37,14 @@ export function rankEntries(entries: Entry[], order: Order): RankedEntries {
     .sort((left, right) => sign * (Number(left.value) - Number(right.value)));
   const leaders = sorted.filter((entry) => Math.abs(Number(entry.value) - Number(sorted[0]?.value)) < TIE_TOLERANCE);
   return { leaders, others: sorted.slice(leaders.length) };
+}
+
+/** Part of a week or month would nearly always have the lowest total, so it is ranked only when none is whole. */
+export function selectRankedGroups(groups: Group[], { metric, order }: Ranking, today: Date): Group[] {
+  if (order === 'highest' || metric.per !== null) return groups;
+  const wholeGroups = groups.filter(
+    ({ subject }) =>
+      typeof subject === 'string' || subject.kind === 'day' || (subject.kind !== undefined && subject.end <= today),
+  );
+  return wholeGroups.length > 0 ? wholeGroups : groups;
 }

@@ -101,12 +101,12 @@ export const OPERATOR_PHRASES: LexiconEntry[] = [
     `goal, goals, target, targets, savings, saving, save, saved, (saved|saving) up, fund, funds, pot, pots,
     (put|set) (aside|away), (put|paid) (toward|towards), contributed, contribute, contributions`,
   ],
+  [{ marker: 'remainder' }, 'left, left over, remaining, remains, exceed, exceeded, blown, used up, room'],
   [
     { marker: 'progress' },
-    `left, left over, remaining, remains, progress, status, close, closest, near, nearly, on track, to go, still,
+    `progress, status, close, closest, near, nearly, on track, to go, still,
     (before|until) (i|) (hit|hitting|reach|reaching|exceed),
     how far (am i|along|off|away|from|until|to|into|over|under), coming along, reach, reached, reaching, hit, hitting,
-    met, under, within, exceed, exceeded, blown, used up, room, need, needed, due, short, complete, finished, funded,
-    balance`,
+    met, under, within, need, needed, due, short, complete, finished, funded, balance`,
   ],
 ];

@@ -42,7 +42,8 @@ const ADVICE = `should, shouldnt, shall i, ought, advice, advise, advisable, rec
 
 const NOT_RECORDED = `tip, tips, tipped, bonus, bonuses, surge, promotions, delivery, deliveries, order, orders, trip,
   trips, rides, fare, fares, jobs, batches, blocks, drops, passengers, customers, rating, ratings, gallon, gallons,
-  liter, liters, litre, litres, mpg, cash`;
+  liter, liters, litre, litres, mpg, cash,
+  (make|made|earn|earned|take|took|) (off|off of|from) me`;
 
 const FUTURE = `will, ill, gonna, going to (make|earn|spend|hit|reach|be), tomorrow, next, forecast, predict,
   projected, projection, expect, on pace`;

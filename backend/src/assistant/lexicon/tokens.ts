@@ -22,6 +22,7 @@ export type Marker =
   | 'overview'
   | 'preposition'
   | 'progress'
+  | 'remainder'
   | 'share'
   | 'source'
   | 'versus'

@@ -1,6 +1,3 @@
-import { type DefaultCategoryKey, getDefaultCategoryId } from '@roadtally/domain/records/default-categories';
-import type { CategoryKind } from '@roadtally/domain/records/ledger';
-
 import type { NamedIds } from '../query';
 import { normalizeText } from '../text/normalize';
 import { LEXICON } from './lexicon';
@@ -13,7 +10,7 @@ interface NamedRecord {
 
 export interface UserNames {
   platforms: NamedRecord[];
-  categories: (NamedRecord & { kind: CategoryKind })[];
+  categories: NamedRecord[];
   goals: NamedRecord[];
 }
 
@@ -33,21 +30,18 @@ const PLATFORM_NICKNAMES = new Map([
   ['justeat', 'just eats'],
 ]);
 
-const CATEGORY_SYNONYMS: [DefaultCategoryKey, string][] = [
-  [
-    'fuel',
-    `fuel, gas, gasoline, petrol, diesel, (fill|filled|filling) (up|ups),
+const CATEGORY_SYNONYMS = [
+  `fuel, gas, gasoline, petrol, diesel, (fill|filled|filling) (up|ups),
     (fill|filled|filling) (up|) (the|my) (tank|car), fillup, fillups, the pump, refueling`,
-  ],
-  ['charging', '(ev|) charging'],
-  ['food', 'food, meals, eating out, food and (drink|drinks)'],
-  ['tolls', 'toll, tolls, toll (fees|roads|charges)'],
-  ['parking', 'parking (fees|charges|)'],
-  ['maintenance', '(car|vehicle|bike|) (maintenance|repairs|repair|servicing|upkeep)'],
-  ['phone', '(cell|mobile|) phone (plan|contract|), cellphone, mobile'],
-  ['insurance', '(car|vehicle|auto|) insurance'],
-  ['fees', 'fees'],
-  ['other', 'misc, miscellaneous'],
+  '(ev|) charging',
+  'food, meals, eating out, food and (drink|drinks)',
+  'toll, tolls, toll (fees|roads|charges)',
+  'parking (fees|charges|)',
+  '(car|vehicle|bike|) (maintenance|repairs|repair|servicing|upkeep)',
+  '(cell|mobile|) phone (plan|contract|), cellphone, mobile',
+  '(car|vehicle|auto|) insurance',
+  'fees',
+  'misc, miscellaneous',
 ];
 
 const GENERIC_GOAL_WORDS = /\b(?:a|the|my|new|for|fund|goal|savings|pot|money|set aside)\b/g;
@@ -93,14 +87,13 @@ function indexRecords<Item extends NamedRecord>(
   ]);
 }
 
-/** Synonyms denote the categories named by one of them, else the renamed default, else those of that kind. */
+/** Synonyms denote the categories named by one of them, else those whose name contains one. */
 function indexCategories(categories: UserNames['categories']): Map<string, NamedIds> {
-  const synonymGroups = CATEGORY_SYNONYMS.map(([key, phraseList]) => {
+  const synonymGroups = CATEGORY_SYNONYMS.map((phraseList) => {
     const phrases = expandPhraseList(phraseList);
     const candidateLists = [
       categories.filter(({ name }) => phrases.includes(normalizeText(name))),
-      categories.filter(({ id }) => id === getDefaultCategoryId(key)),
-      categories.filter(({ kind }) => kind === key),
+      categories.filter(({ name }) => phrases.some((phrase) => ` ${normalizeText(name)} `.includes(` ${phrase} `))),
     ];
     return { phrases, targets: candidateLists.find((candidates) => candidates.length > 0) ?? [] };
   });

@@ -54,6 +54,12 @@ function parseGroupedQuery(tokens: Token[], selection: Selection, dimension: Dim
   }
   const hasOwnMetrics = parseMetrics(tokens).length > 1 && !hasType(tokens, 'per');
   assertSupported(!(extremes.length > 1 && hasOwnMetrics));
+  // In "hours on my best day", the best day is the one with the most money and not with the most hours.
+  const judgmentIndex = tokens.findIndex(({ superlative }) => superlative === 'best' || superlative === 'worst');
+  const namesMeasureFirst =
+    judgmentIndex > 0 && hasType(tokens.slice(0, judgmentIndex), 'measure', 'verb', 'category', 'unit');
+  const isAboutEarnings = metrics.every(({ measure }) => measure === 'income' || measure === 'net');
+  assertSupported(isByName || !namesMeasureFirst || isAboutEarnings);
   const rankings = metrics.flatMap((metric) =>
     extremes.map((extreme) => ({ metric, order: resolveOrder(extreme, metric) })),
   );
@@ -86,6 +92,8 @@ function parseComparison(tokens: Token[], selection: Selection, { axis, sides }:
     ranges.slice(0, index).some((other) => range.start < other.end && other.start < range.end),
   );
   const isSum = !hasComparisonWord(tokens) && !hasOverlap;
+  // "Uber and Lyft versus DoorDash" has two sides, one of which is a sum.
+  assertSupported(!(sides.length > 2 && hasMarker(tokens, 'versus') && hasMarker(tokens, 'and')));
   assertSupported(axis === 'range' || !hasMarker(tokens, 'when'));
   assertSupported(axis !== 'categories' || isSum || metrics.every(({ measure }) => isExpenseMeasure(measure)));
   return { type: 'comparison', metrics: addRelatedMetrics(metrics, selection), selection, sides, axis, isSum };

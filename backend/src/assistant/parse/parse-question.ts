@@ -11,15 +11,15 @@ import { type ParseContext, tokenizeQuestion } from './tokenize';
 
 function parseQuery(tokens: Token[], { today, allTime }: ParseContext): Query {
   if (hasMarker(tokens, 'goal') || hasType(tokens, 'goal')) return parseGoalsQuery(tokens);
-  if (hasMarker(tokens, 'limit') || (hasMarker(tokens, 'progress') && hasType(tokens, 'category'))) {
-    return parseLimitsQuery(tokens, today);
-  }
+  // "How much is left for fuel?" names no limit, but "where is the nearest fuel?" is not about one.
+  const impliesLimit = hasMarker(tokens, 'remainder') && hasType(tokens, 'category') && !hasMarker(tokens, 'source');
+  if (hasMarker(tokens, 'limit') || impliesLimit) return parseLimitsQuery(tokens, today);
 
   const hasSubject =
     hasType(tokens, 'measure', 'per', 'range', 'platform', 'category', 'dimension', 'weekdays') ||
     hasMarker(tokens, 'overview', 'latestShift', 'average') ||
     tokens.some(({ verb }) => verb !== undefined && verb !== 'get');
-  assertSupported(hasSubject && !hasMarker(tokens, 'progress'));
+  assertSupported(hasSubject && !hasMarker(tokens, 'progress', 'remainder'));
   assertClausesAgree(tokens);
 
   const selection = parseSelection(tokens, allTime);

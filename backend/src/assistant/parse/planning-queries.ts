@@ -10,7 +10,7 @@ export function parseLimitsQuery(tokens: Token[], today: Date): Query {
     hasOnly(
       tokens,
       ['category', 'range', 'cadence', 'per', 'verb', 'measure', 'comparative', 'superlative'],
-      ['limit', 'progress', 'share', 'versus', 'count', 'source', 'overview'],
+      ['limit', 'progress', 'remainder', 'share', 'versus', 'count', 'source', 'overview'],
     ),
   );
   assertSupported(listValues(tokens, 'measure').every((measure) => measure === 'expense'));
@@ -37,7 +37,7 @@ export function parseGoalsQuery(tokens: Token[]): Query {
     hasOnly(
       tokens,
       ['goal', 'range', 'verb', 'comparative', 'superlative'],
-      ['goal', 'progress', 'share', 'when', 'source', 'count', 'overview'],
+      ['goal', 'progress', 'remainder', 'share', 'when', 'source', 'count', 'overview'],
     ),
   );
   assertSupported(listValues(tokens, 'verb').every((verb) => verb === 'get'));

@@ -103,3 +103,15 @@ describe('properties', () => {
     },
   );
 });
+
+it.each([
+  'how much did I spend on my best day in May',
+  'how many hours did I work on my best day',
+  'how many miles did I drive in my worst week',
+  'where is the cheapest gas near me',
+  'what is my phone bill balance',
+  'uber and lyft vs bolt in may',
+  'how much did uber make off me in may',
+])('does not guess a figure for %j', (question) => {
+  expect(getErrorCode(question, ['Uber', 'Lyft', 'Bolt'])).not.toBeNull();
+});

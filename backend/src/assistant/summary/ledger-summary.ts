@@ -1,6 +1,6 @@
 import type { Shift } from '@roadtally/domain/records/shifts';
 import { getTimeRange } from '@roadtally/domain/time/periods';
-import type { MeasurableShift } from '@roadtally/domain/totals/shift-measures';
+import { listUnmeasuredShiftIds, type MeasurableShift } from '@roadtally/domain/totals/shift-measures';
 import type { MoneySums } from '@roadtally/domain/totals/totals';
 import { getISODay } from 'date-fns/getISODay';
 import { and, type Column, eq, gte, isNull, lt, ne, or, type SQL, sql } from 'drizzle-orm';
@@ -22,6 +22,8 @@ export interface SummaryRow extends MoneySums {
   dayIndex: number;
   /** The platform, category or shift, when the summary is grouped by one. */
   groupId: string | null;
+  /** Whether the transactions are linked to a shift of unknown distance. */
+  isUnmeasured: boolean;
   expenseCount: number;
   largestExpenseMinor: number;
 }
@@ -59,19 +61,26 @@ function matchNames(type: 'income' | 'expense', column: Column, filter: NameFilt
   return or(ne(transactions.type, type), filter.isExcluded ? sql`(${isNamed}) is not true` : isNamed);
 }
 
-function selectRows(db: Database, condition: SQL | undefined, days: LocalDay[], group?: Column): Promise<SummaryRow[]> {
+function selectRows(
+  db: Database,
+  condition: SQL | undefined,
+  days: LocalDay[],
+  unmeasuredShiftIds: string[],
+  group?: Column,
+): Promise<SummaryRow[]> {
   const onlyExpenses = sql`filter (where ${transactions.type} = 'expense')`;
   return db
     .select({
       ...MONEY_SUM_COLUMNS,
       dayIndex: selectDayIndex(transactions.date, days),
       groupId: sql<string | null>`${group ?? sql`null::uuid`}`.as('group_id'),
+      isUnmeasured: sql<boolean>`(${matchAny(transactions.shiftId, unmeasuredShiftIds)}) is true`.as('is_unmeasured'),
       expenseCount: sql`count(*) ${onlyExpenses}`.mapWith(Number),
       largestExpenseMinor: sql`coalesce(max(${transactions.amountMinor}) ${onlyExpenses}, 0)`.mapWith(Number),
     })
     .from(transactions)
     .where(condition)
-    .groupBy(sql`day_index, group_id`);
+    .groupBy(sql`day_index, group_id, is_unmeasured`);
 }
 
 async function selectShifts(source: SummarySource, selection: Selection, days: LocalDay[]): Promise<SummaryShift[]> {
@@ -126,8 +135,10 @@ export async function loadLedgerSummary(
     matchNames('income', transactions.platformId, platforms),
     matchNames('expense', transactions.categoryId, categories),
   );
+  const hasDistanceRate = metrics.some(({ per }) => per === 'distance');
+  const unmeasuredShiftIds = hasDistanceRate ? listUnmeasuredShiftIds(await pendingShifts) : [];
   const [rows, rangeShifts] = await Promise.all([
-    selectRows(db, condition, days, dimension && GROUP_COLUMNS[dimension]),
+    selectRows(db, condition, days, unmeasuredShiftIds, dimension && GROUP_COLUMNS[dimension]),
     pendingShifts,
   ]);
 

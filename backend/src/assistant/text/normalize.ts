@@ -4,6 +4,7 @@ const MONTH_PREFIX = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)';
 const REPLACEMENTS: [RegExp, string][] = [
   [/\p{M}/gu, ''],
   [/[’‘`]/g, "'"],
+  [/(?<=^| )'(\d\d)\b/g, '20$1'],
   [/'s\b/g, ''],
   [/'/g, ''],
   [/\b(\d{1,4})[-.](\d{1,2})[-.](\d{1,4})\b/g, '$1/$2/$3'],

@@ -1,4 +1,3 @@
-import { isInPeriod, PERIOD_KINDS } from '@roadtally/domain/time/periods';
 import { getShiftDistanceM } from '@roadtally/domain/totals/shift-measures';
 
 import { dependsOnShifts, type Metric, type QueryOf } from '../query';
@@ -16,16 +15,20 @@ export function listNotes(metrics: Metric[], shifts: SummaryShift[], isByPlatfor
     notes.push('Some shifts were on several platforms. Each counts in full for every one of them.');
   }
   if (usesDistance && shifts.some((shift) => getShiftDistanceM(shift) === null)) {
-    notes.push('Shifts with no recorded distance add none.');
+    notes.push('Shifts with no recorded distance are left out of distances and of rates per distance.');
   }
   if (usesDuration && shifts.some((shift) => shift.endAt === null)) notes.push('Your open shift counts until now.');
   return notes;
 }
 
 /** An empty or unfinished group affects which one is lowest. */
-export function listRankingNotes({ rankings, dimension, selection }: QueryOf<'ranking'>, today: Date): string[] {
-  if (rankings.every(({ order }) => order === 'highest')) return [];
-  const isUnfinished = PERIOD_KINDS.some((kind) => kind === dimension) && isInPeriod(today, selection.range);
-  const unfinishedNote = isUnfinished ? ` The current ${dimension} counts as it stands.` : '';
-  return [`A ${dimension} with none recorded is left out.${unfinishedNote}`];
+export function listRankingNotes({ rankings, dimension }: QueryOf<'ranking'>): string[] {
+  const lowestRankings = rankings.filter(({ order }) => order === 'lowest');
+  if (lowestRankings.length === 0) return [];
+  const omitsPartial =
+    ['week', 'month', 'year'].includes(dimension) && lowestRankings.some(({ metric }) => metric.per === null);
+  const partialNote = omitsPartial
+    ? ` Part of a ${dimension} is ranked lowest only when no whole one has records.`
+    : '';
+  return [`A ${dimension} with none recorded is left out.${partialNote}`];
 }
