@@ -12,6 +12,10 @@ import { CATEGORY_KINDS } from '../records/ledger';
 export const SCAN_KINDS = ['receipt', 'statement', 'fuel', 'odometer'] as const;
 export type ScanKind = (typeof SCAN_KINDS)[number];
 
+/** The default categories that share their kind with a more general one. */
+export const SUBCATEGORIES = ['charging', 'parking', 'tolls'] as const;
+export type Subcategory = (typeof SUBCATEGORIES)[number];
+
 /** Review highlights a field whose confidence is below this value. */
 export const CONFIDENCE_THRESHOLD = 0.8;
 
@@ -34,6 +38,7 @@ export const extractedFieldsSchema = z.object({
   time: createFieldSchema(z.iso.time({ precision: -1 })),
   merchant: createFieldSchema(createTextSchema(1, MAX_TITLE_LENGTH)),
   categoryKind: createFieldSchema(z.enum(CATEGORY_KINDS)),
+  subcategory: createFieldSchema(z.enum(SUBCATEGORIES)),
   platform: createFieldSchema(createTextSchema(1, MAX_TITLE_LENGTH)),
   volume: createFieldSchema(z.number().positive()),
   odometer: createFieldSchema(odometerSchema),

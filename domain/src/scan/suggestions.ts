@@ -45,9 +45,12 @@ export function suggestCategoryId(
 ): Suggestion<string | null> {
   const field = kind === 'fuel' ? ({ value: 'fuel', confidence: 1 } as const) : fields.categoryKind;
   const candidates = categories.filter((category) => category.kind === field?.value);
-  // Several categories can share a kind; the general one, such as Fees, is safer than Tolls or Parking.
+  // Several categories can share a kind. Without a subcategory, the general one, such as Fees, is the safest.
+  const subcategoryId = fields.subcategory && getDefaultCategoryId(fields.subcategory.value);
   const category =
-    candidates.find((candidate) => candidate.id === getDefaultCategoryId(candidate.kind)) ?? candidates[0];
+    candidates.find(({ id }) => id === subcategoryId) ??
+    candidates.find((candidate) => candidate.id === getDefaultCategoryId(candidate.kind)) ??
+    candidates[0];
   if (category === undefined) return { value: null, uncertainty: 'notFound' };
   return { value: category.id, uncertainty: getUncertainty(field) };
 }

@@ -37,7 +37,7 @@ const SPECIFIC_ROLES: [LineRole, RegExp][] = [
   [
     'change',
     createLabelPattern(
-      'change, chng, ruckgeld, wechselgeld, zuruck, rendu, monnaie, cambio, resto, troco, reszta, baki, wisselgeld, terug',
+      'change, refund due, chng, ruckgeld, wechselgeld, zuruck, rendu, monnaie, cambio, resto, troco, reszta, baki, wisselgeld, terug',
     ),
   ],
   [

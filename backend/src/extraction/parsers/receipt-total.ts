@@ -53,6 +53,10 @@ function listCandidates(lines: ReceiptLine[]): Candidate[] {
   const supersededValues = listDerivations(lines)
     .filter(({ result }) => result.role !== 'cash' && paidValues.includes(result.amount.minor))
     .map(({ base }) => base.amount.minor);
+  // A total that was paid exactly, with change that leaves another printed price, was a prepayment.
+  const prepaidValues = netPayments.some((value) => amounts.some((amount) => amount.minor === value))
+    ? listValues(lines, 'cash').filter((value) => !netPayments.includes(value))
+    : [];
 
   return [...new Set([...prices, ...paidValues])]
     .filter((value) => value > 0)
@@ -69,18 +73,21 @@ function listCandidates(lines: ReceiptLine[]): Candidate[] {
         isLargest: Math.abs(value - largestPrice) < CASH_STEP,
         isLegible: occurrences.some((amount) => amount.probability >= LEGIBLE_PROBABILITY),
         isCashRounded: roundedValues.includes(value) && totals.some((total) => roundsTo(total, value)),
-        isSuperseded: supersededValues.includes(value) || roundedValues.some((rounded) => roundsTo(value, rounded)),
+        isSuperseded:
+          supersededValues.includes(value) ||
+          prepaidValues.includes(value) ||
+          roundedValues.some((rounded) => roundsTo(value, rounded)),
         isFarBelowSubtotal: subtotals.some((subtotal) => value < subtotal / 2),
       };
       return { value, evidence, score: scoreEvidence(evidence) };
     });
 }
 
-function rateConfidence({ evidence, score }: Candidate, rivalScore: number): number {
+function rateConfidence({ evidence, score }: Candidate, secondBestScore: number): number {
   const { hasTotalLabel, equalsPayment, equalsNetPayment, equalsSum, isRepeated, isLargest, isLegible } = evidence;
   const sourceCount = [hasTotalLabel, equalsPayment || equalsNetPayment, equalsSum].filter(Boolean).length;
   if (sourceCount === 0) return evidence.hasSubtotalLabel ? CONFIDENCE.likely : CONFIDENCE.guessed;
-  if (score - rivalScore < DECISIVE_MARGIN || evidence.isSuperseded) return CONFIDENCE.likely;
+  if (score - secondBestScore < DECISIVE_MARGIN || evidence.isSuperseded) return CONFIDENCE.likely;
   if (sourceCount > 1) return CONFIDENCE.confirmed;
   const isClear = isLegible && isLargest && (hasTotalLabel || equalsNetPayment || (equalsPayment && isRepeated));
   return isClear ? CONFIDENCE.clear : CONFIDENCE.likely;
@@ -94,9 +101,9 @@ function isContradicted(value: number, lines: ReceiptLine[]): boolean {
 
 export function findReceiptTotal(recognizedLines: ReceiptLine[]): ExtractedField<number> | undefined {
   const lines = correctReceiptLines(recognizedLines);
-  const [best, rival] = listCandidates(lines).sort((a, b) => b.score - a.score || b.value - a.value);
+  const [best, secondBest] = listCandidates(lines).sort((a, b) => b.score - a.score || b.value - a.value);
   if (best === undefined) return undefined;
-  const confidence = rateConfidence(best, rival?.score ?? 0);
+  const confidence = rateConfidence(best, secondBest?.score ?? 0);
   const isDoubtful = confidence === CONFIDENCE.clear && isContradicted(best.value, lines);
   return { value: best.value, confidence: isDoubtful ? CONFIDENCE.likely : confidence };
 }

@@ -5,7 +5,7 @@ import type { TextRow } from '../text';
 import { createAmountFormat } from './amounts';
 import { CONFIDENCE } from './confidence';
 import { resemblesOtherKind } from './document-kind';
-import { findReceiptCategory } from './receipt-category';
+import { findReceiptCategory, findReceiptSubcategory } from './receipt-category';
 import { findReceiptDate } from './receipt-date';
 import { listReceiptLines } from './receipt-lines';
 import { findReceiptMerchant } from './receipt-merchant';
@@ -30,5 +30,13 @@ export function parseReceipt(rows: TextRow[], hints: ReadingHints): ExtractedFie
           lineAmounts.filter((amount) => amount > 0),
         )
       : undefined;
-  return { amountMinor, date, time, merchant: findReceiptMerchant(rows), categoryKind, volume };
+  return {
+    amountMinor,
+    date,
+    time,
+    merchant: findReceiptMerchant(rows),
+    categoryKind,
+    subcategory: findReceiptSubcategory(rows),
+    volume,
+  };
 }

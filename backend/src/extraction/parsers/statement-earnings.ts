@@ -31,18 +31,24 @@ interface LabeledAmount extends Amount {
   role: AmountRole;
 }
 
-/** Classifies the nearest telling caption directly above or below `span`. */
+/** Classifies the nearest classifiable caption directly above or below `span`. */
 function classifyCaption(span: TextSpan, captions: TextSpan[], isLarge: boolean): AmountRole {
   const measureDistance = (caption: TextSpan): number => Math.abs(caption.centerY - span.centerY);
   const roles = captions
     .filter((caption) => Math.abs(caption.centerX - span.centerX) < (caption.width + span.width) / 2)
     .filter((caption) => measureDistance(caption) < 1.5 * (caption.height + span.height))
     .sort((a, b) => measureDistance(a) - measureDistance(b))
-    .map((caption) => normalizeLabel(caption.text))
-    .filter((label) => !BUTTON_LABEL.test(label))
-    .map(classifyStatementLabel);
-  // Beside a large figure, text such as "42 trips" is a statistic and not its label.
-  return roles.find((role) => role !== 'unlabeled' && !(isLarge && role === 'component')) ?? 'unlabeled';
+    .filter((caption) => !BUTTON_LABEL.test(normalizeLabel(caption.text)))
+    .map((caption) => ({
+      role: classifyStatementLabel(normalizeLabel(caption.text)),
+      isAbove: caption.centerY < span.centerY,
+    }))
+    // Beside a large figure, text such as "42 trips" is a statistic and not its label.
+    .filter(({ role }) => role !== 'unlabeled' && !(isLarge && role === 'component'));
+  const nearestRole = roles[0]?.role ?? 'unlabeled';
+  // "Next payout" below a balance does not make the balance a payout.
+  const isBelowExcluded = roles.find(({ isAbove }) => isAbove)?.role === 'excluded';
+  return nearestRole === 'payout' && isBelowExcluded ? 'excluded' : nearestRole;
 }
 
 function listLabeledAmounts(rows: TextRow[], format: AmountFormat, headlineHeight: number): LabeledAmount[] {

@@ -91,13 +91,18 @@ function listPeriods(rowText: string, { locale, today }: ReadingHints): Period[]
   }));
 }
 
+/** "Monday 4 AM to Monday 4 AM" is one week, and its second Monday belongs to the next statement. */
+function excludeNextWeekStart(period: Period): Period {
+  return countDaysBetween(period.start, period.end) === 7 ? { ...period, end: shiftDate(period.end, -1) } : period;
+}
+
 export function findStatementPeriod(
   rows: TextRow[],
   hints: ReadingHints,
 ): Pick<ExtractedFields, 'date' | 'periodStart'> {
   const isPlausible = ({ start, end }: Period): boolean =>
     start <= end && start <= hints.today && countDaysBetween(start, end) <= MAX_PERIOD_DAYS;
-  const periods = rows.flatMap((row) => listPeriods(row.text, hints).find(isPlausible) ?? []);
+  const periods = rows.flatMap((row) => listPeriods(row.text, hints).find(isPlausible) ?? []).map(excludeNextWeekStart);
   const ranges = periods.filter(({ start, end }) => start !== end);
   const candidates = ranges.length > 0 ? ranges : periods;
   const [period] = candidates;

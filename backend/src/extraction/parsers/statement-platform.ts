@@ -22,11 +22,16 @@ const WORDING_PATTERNS: [string, RegExp][] = [
   ['Uber', createLabelPattern('net fare')],
 ];
 
+// These can appear on any screen, as in "Grab a shift" or "Hi Stuart".
+const AMBIGUOUS_NAMES = ['Spark', 'Stuart', 'Grab', 'Ola', 'Rapido', 'Flink'];
+
 export function findPlatform(labels: string[]): ExtractedField<string> | undefined {
-  const findName = (patterns: [string, RegExp][]): string | undefined =>
-    patterns.find(([, pattern]) => labels.some((label) => pattern.test(label)))?.[0];
-  const printedName = findName(NAME_PATTERNS);
-  if (printedName !== undefined) return { value: printedName, confidence: CONFIDENCE.clear };
-  const impliedName = findName(WORDING_PATTERNS);
-  return impliedName === undefined ? undefined : { value: impliedName, confidence: CONFIDENCE.likely };
+  const listNames = (patterns: [string, RegExp][]): string[] => [
+    ...new Set(labels.flatMap((label) => patterns.find(([, pattern]) => pattern.test(label))?.[0] ?? [])),
+  ];
+  const printedNames = listNames(NAME_PATTERNS);
+  const distinctiveNames = printedNames.filter((name) => !AMBIGUOUS_NAMES.includes(name));
+  const [value] = [...distinctiveNames, ...listNames(WORDING_PATTERNS), ...printedNames];
+  if (value === undefined) return undefined;
+  return { value, confidence: distinctiveNames.length === 1 ? CONFIDENCE.clear : CONFIDENCE.likely };
 }
