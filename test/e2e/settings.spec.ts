@@ -134,3 +134,14 @@ test('the More screens have no accessibility violations', async ({ startDriver }
     await phone.tapButton('Back');
   }
 });
+
+test('after a lost deletion response, the local records can still be removed', async ({ startDriver }) => {
+  const { phone, account } = await startDriver();
+  await account.call('DELETE', '/account');
+  await phone.openTab('More');
+  await phone.tapButton('Delete account');
+  await phone.tapButton('Delete my account');
+  await phone.tapSheetButton(/^Delete/);
+  await phone.tapSheetButton('Remove from this phone');
+  await expect(phone.getOption("I'm new")).toBeVisible();
+});

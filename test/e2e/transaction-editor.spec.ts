@@ -86,3 +86,13 @@ test('yen are entered and shown without decimals', async ({ startDriver }) => {
   await phone.addTransaction('income', '12,500');
   await expect(phone.getByTestId('net-profit')).toHaveText('￥12,500');
 });
+
+test('an expense dated before the open shift is not linked to it', async ({ startDriver }) => {
+  const { phone, account } = await startDriver({ now, changes: [buildShift({ startAt: now })] });
+  await phone.tapButton('Add expense');
+  await expect(phone.getButton('Shift: Open shift')).toBeVisible();
+  await phone.fillField('Amount', '150');
+  await phone.pickDate('Date and time', '2027-01-01T09:00');
+  await phone.tapButton('Save');
+  await expect.poll(() => account.listRecords('transaction')).toMatchObject([{ shiftId: null }]);
+});

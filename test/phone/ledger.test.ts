@@ -100,3 +100,16 @@ test("Home's net, chart and breakdowns equal a direct sum of the period", async 
     { numRuns: 30 },
   );
 });
+
+test('Home separates the net of shifts without a distance', async () => {
+  const date = NOW.toISOString();
+  const measured = buildShift({ startAt: date, endAt: date, manualDistance: 10 });
+  const unmeasured = buildShift({ startAt: date, endAt: date });
+  const store = await openStoreWith([
+    measured,
+    unmeasured,
+    buildIncome(2000, { date, shiftId: measured.record.id }),
+    buildIncome(20_000, { date, shiftId: unmeasured.record.id }),
+  ]);
+  expect((await readHomeSummary(store.db, getPeriod('day', NOW), NOW)).unmeasuredNetMinor).toBe(20_000);
+});

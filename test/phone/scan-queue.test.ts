@@ -61,18 +61,15 @@ test.each([
   expect(await listDrafts(phone.store.db)).toMatchObject([expected, expected]);
 });
 
-test.each([
-  ['unreadable', new ApiError(422, 'unreadable', '')],
-  ['unavailable', new ApiError(503, 'reader_unavailable', '')],
-])('the permanent failure %s does not block the next draft', async (failure, error) => {
+test('an unreadable photo does not block the next draft', async () => {
   const phone = await createQueuePhone();
   await phone.captureDraft();
   await phone.captureDraft();
-  phone.extractFields.mockRejectedValueOnce(error);
+  phone.extractFields.mockRejectedValueOnce(new ApiError(422, 'unreadable', ''));
 
   await extractPendingDrafts(phone, MONEY);
 
-  expect(await listDrafts(phone.store.db, 'failed')).toMatchObject([{ failure }]);
+  expect(await listDrafts(phone.store.db, 'failed')).toMatchObject([{ failure: 'unreadable' }]);
   expect(await listDrafts(phone.store.db, 'done')).toMatchObject([{ fields: FIELDS }]);
 });
 
@@ -134,7 +131,7 @@ test('the queue retries a busy reader after a delay', async () => {
 
 test('the queue extracts a failed draft once it is requeued', async () => {
   const phone = await createQueuePhone();
-  phone.extractFields.mockRejectedValueOnce(new ApiError(503, 'reader_unavailable', ''));
+  phone.extractFields.mockRejectedValueOnce(new ApiError(422, 'unreadable', ''));
   onTestFinished(startScanQueue(phone, MONEY).stop);
   const id = await phone.captureDraft();
   await expect.poll(() => findDraft(phone.store.db, id)).toMatchObject({ status: 'failed' });
@@ -142,4 +139,20 @@ test('the queue extracts a failed draft once it is requeued', async () => {
   await phone.store.write((writer) => requeueDraft(writer, id));
 
   await expect.poll(() => findDraft(phone.store.db, id)).toMatchObject({ status: 'done', fields: FIELDS });
+});
+
+test.each([
+  [2, 'done'],
+  [3, 'failed'],
+])('after %i reader crashes a draft ends as %s', async (crashCount, status) => {
+  const phone = await createQueuePhone();
+  await phone.captureDraft();
+  for (let index = 0; index < crashCount; index += 1)
+    phone.extractFields.mockRejectedValueOnce(new ApiError(503, 'reader_unavailable', ''));
+
+  await expect(extractPendingDrafts(phone, MONEY)).rejects.toThrow('deferred');
+  await expect(extractPendingDrafts(phone, MONEY)).rejects.toThrow('deferred');
+  await extractPendingDrafts(phone, MONEY);
+
+  expect(await listDrafts(phone.store.db)).toMatchObject([{ status }]);
 });

@@ -1,11 +1,13 @@
 import { getShiftDistanceM } from '@roadtally/domain/totals/shift-measures';
 import { expect, test } from 'vitest';
 
-import { getCurrentOdometer } from '@/db/odometer';
+import { findLatestReading, getCurrentOdometer } from '@/db/odometer';
 import { listRecords } from '@/db/records';
 import { listOpenShifts } from '@/db/shifts';
+import { createShiftFormSchema, getShiftFormValues } from '@/features/shifts/data/shift-form';
 import { listShiftHistory } from '@/features/shifts/data/shift-queries';
 import { addShiftIncome, deleteShift, startShift, updateShift } from '@/features/shifts/data/shift-writes';
+import { createFormat } from '@/i18n/format';
 
 import { buildChange, buildIncome, buildShift, DOORDASH_ID, UBER_ID } from '../support/builders';
 import { insertChanges, openTestStore } from '../support/test-phone';
@@ -89,4 +91,32 @@ test("the summary's filled amounts become income on the shift's starting day", a
   expect(await listRecords(store.db, 'transaction')).toMatchObject([
     { platformId: UBER_ID, amountMinor: 8000, shiftId, date: mistypedShift.record.startAt },
   ]);
+});
+
+test('moving a shift to another day moves the income from its summary', async () => {
+  const store = await openStoreWithShift();
+  await store.write((writer) =>
+    addShiftIncome(writer, mistypedShift.record, [{ platformId: UBER_ID, amountMinor: 20_000 }]),
+  );
+  await store.write((writer) =>
+    updateShift(writer, shiftId, { startAt: '2027-03-02T14:00:00.000Z', endAt: '2027-03-02T20:00:00.000Z' }),
+  );
+  expect(await listRecords(store.db, 'transaction')).toMatchObject([{ date: '2027-03-02T20:00:00.000Z' }]);
+});
+
+test.each([
+  ['2027-03-08T20:00:00Z', false],
+  ['2027-03-11T20:00:00Z', true],
+])('a GPS shift that ended at %s makes the last reading outdated: %s', async (endAt, isOutdated) => {
+  const store = await openStoreWithShift(buildShift({ mode: 'gps', vehicleId, startAt: endAt, endAt }));
+  expect(await findLatestReading(store.db, vehicle.record, 'km')).toEqual({ reading: 100_850, isOutdated });
+});
+
+test('the shift form refuses an end that has not come yet', () => {
+  const schema = createShiftFormSchema(createFormat('en-US', { currency: 'USD', distanceUnit: 'mi' }), {
+    requiresPlatform: false,
+  });
+  const times = { startAt: '2020-01-01T08:00:00.000Z', endAt: new Date(Date.now() + 3_600_000).toISOString() };
+  const result = schema.safeParse(getShiftFormValues({ platformIds: [], vehicleId: null, ...times }, 'en-US'));
+  expect(result.error?.issues).toMatchObject([{ path: ['endAt'] }]);
 });

@@ -94,7 +94,12 @@ test('the next shift starts from no distance', async () => {
   await deliverFixes(DRIVE);
   await endAndReadShift();
   const nextShift = await startGpsShift(store);
-  expect(await findLiveRoute(store.db, nextShift.id)).toEqual({ gpsDistanceM: 0, pointCount: 0, lastFixTime: null });
+  expect(await findLiveRoute(store.db, nextShift.id)).toEqual({
+    gpsDistanceM: 0,
+    pointCount: 0,
+    gapMs: 0,
+    lastFixTime: null,
+  });
 });
 
 test('fixes after the end are not stored, and stop the updates', async () => {

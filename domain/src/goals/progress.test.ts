@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { type SavingsGoal, savingsGoalSchema } from '../records/planning';
-import { getGoalProgress, isOverdraft } from './progress';
+import { getGoalProgress, getLowestBalance } from './progress';
 
 // Ten weeks to save 1,000.00.
 const GOAL = savingsGoalSchema.parse({
@@ -59,11 +59,19 @@ test('a reached goal is not past due', () => {
   expect(getProgress('2027-06-01', 100_000).schedule).toBeNull();
 });
 
+test('a goal shorter than a week is behind when nothing is saved on its due date', () => {
+  expect(getProgress('2027-03-07', 0, { dueDate: '2027-03-07' }).schedule?.pace).toBe('behind');
+});
+
 test.each([
-  [1000, -1000, false],
-  [1000, -1001, true],
-  [-1000, 500, false],
-  [-1000, 0, false],
-])('a balance of %i changed by %i is an overdraft: %s', (savedMinor, changeMinor, expected) => {
-  expect(isOverdraft(savedMinor, changeMinor)).toBe(expected);
+  ['2027-03-02T09:00', 0],
+  ['2027-03-01T09:00', 0],
+  ['2027-01-05T09:00', -400],
+])('after 500 added on 1 March, withdrawing 400 on %s gives a lowest balance of %i', (date, expected) => {
+  expect(
+    getLowestBalance([
+      { amountMinor: 500, date: '2027-03-01T12:00' },
+      { amountMinor: -400, date },
+    ]),
+  ).toBe(expected);
 });

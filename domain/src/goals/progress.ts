@@ -2,7 +2,7 @@ import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { computeWholePercent } from '../money/percent';
-import type { SavingsGoal } from '../records/planning';
+import type { GoalContribution, SavingsGoal } from '../records/planning';
 import { parseCalendarDate } from '../time/dates';
 
 interface GoalBalance {
@@ -51,8 +51,9 @@ function getGoalSchedule(goal: SavingsGoal, dueDate: string, balance: GoalBalanc
   function getPace(): GoalSchedule['pace'] {
     if (daysLeft < 0) return 'pastDue';
     if (computeLeadMinor(elapsedDays) > 0) return 'ahead';
-    // Only whole weeks count, so a user who saves weekly is not behind between contributions.
-    return computeLeadMinor(elapsedDays - (elapsedDays % daysInWeek)) < 0 ? 'behind' : 'onTrack';
+    // Until the last week only whole weeks count, so a user who saves weekly is not behind between contributions.
+    const dueDayCount = daysLeft < daysInWeek ? elapsedDays : elapsedDays - (elapsedDays % daysInWeek);
+    return computeLeadMinor(dueDayCount) < 0 ? 'behind' : 'onTrack';
   }
 
   return {
@@ -77,9 +78,19 @@ export function getGoalProgress(goal: SavingsGoal, balance: GoalBalance, now: Da
   };
 }
 
-/** An increase is always allowed, because withdrawals on two offline phones can leave `savedMinor` negative. */
-export function isOverdraft(savedMinor: number, changeMinor: number): boolean {
-  return changeMinor < 0 && savedMinor + changeMinor < 0;
+/** The lowest balance that `contributions` leave at the end of any day; 0 unless some day ends below zero. */
+export function getLowestBalance(contributions: Pick<GoalContribution, 'amountMinor' | 'date'>[]): number {
+  // Within a day, additions count before withdrawals.
+  const ordered = [...contributions].sort(
+    (left, right) => differenceInCalendarDays(left.date, right.date) || right.amountMinor - left.amountMinor,
+  );
+  let balanceMinor = 0;
+  let lowestMinor = 0;
+  for (const { amountMinor } of ordered) {
+    balanceMinor += amountMinor;
+    lowestMinor = Math.min(lowestMinor, balanceMinor);
+  }
+  return lowestMinor;
 }
 
 /** The sent-alert key of a goal's celebration. Each target is celebrated once. */

@@ -29,6 +29,7 @@ export function createDefaultCategories(getName: (key: DefaultCategoryKey) => st
       id: getDefaultCategoryId(key),
       name: getName(key),
       kind: DEFAULT_CATEGORY_KINDS[key],
+      replacementId: null,
       createdAt: timestamp,
       updatedAt: timestamp,
       deletedAt: null,

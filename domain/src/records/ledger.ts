@@ -22,6 +22,8 @@ export const platformSchema = baseRecordSchema.extend({
 export const categorySchema = baseRecordSchema.extend({
   name: createTextSchema(1, MAX_NAME_LENGTH),
   kind: z.enum(CATEGORY_KINDS),
+  /** Set on deletion: the category that takes over expenses which arrive later. */
+  replacementId: makeOptional(idSchema),
 });
 
 export const transactionSchema = baseRecordSchema.extend({

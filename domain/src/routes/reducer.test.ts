@@ -146,3 +146,8 @@ describe('any sequence of fixes', () => {
     );
   });
 });
+
+test('only intervals of five minutes or more without a fix count as gaps', () => {
+  const { state } = reduceBatches([buildFix(0, 0), buildFix(60, 500)], [buildFix(660, 900)]);
+  expect(state?.gapMs).toBe(600_000);
+});

@@ -6,6 +6,8 @@ import { measureDistanceM } from './geometry';
 // Samples that stay this close to one point for this long count as that point.
 const STOP_RADIUS_M = 50;
 const STOP_DURATION_MS = 3 * millisecondsInMinute;
+// A longer interval between usable fixes is reported, because travel during it is at best a straight line.
+const MIN_GAP_MS = 5 * millisecondsInMinute;
 
 /** What the next batch needs. It is JSON, and its size does not grow with the route. */
 export interface RouteState {
@@ -18,6 +20,8 @@ export interface RouteState {
   /** The route's length and number of points, up to and including `anchor`. */
   distanceM: number;
   pointCount: number;
+  /** The total duration of the gaps between fixes. */
+  gapMs: number;
 }
 
 export interface RouteUpdate {
@@ -35,7 +39,7 @@ interface Accumulator {
 
 function startRoute(fix: Fix): Accumulator {
   return {
-    state: { lastFix: fix, lastSample: fix, anchor: fix, pendingSamples: [], distanceM: 0, pointCount: 1 },
+    state: { lastFix: fix, lastSample: fix, anchor: fix, pendingSamples: [], distanceM: 0, pointCount: 1, gapMs: 0 },
     confirmedPoints: [],
   };
 }
@@ -64,6 +68,8 @@ function addFix(accumulator: Accumulator | null, fix: Fix): Accumulator {
   if (fix.t <= state.lastFix.t) return accumulator;
   // Until the route has moved, the wrong fix may be its first, and restarting loses no distance.
   if (exceedsMaxSpeed(state.lastFix, fix)) return state.pointCount === 1 ? startRoute(fix) : accumulator;
+  const intervalMs = fix.t - state.lastFix.t;
+  if (intervalMs >= MIN_GAP_MS) state.gapMs += intervalMs;
   state.lastFix = fix;
   if (isSampleDue(state.lastSample, fix)) addSample(accumulator, fix);
   return accumulator;

@@ -50,3 +50,8 @@ export function deriveStartReading(currentReading: number, distanceM: number, un
   const distanceInTenths = Math.round(convertFromMeters(distanceM, unit) * 10);
   return Math.max(0, roundDistance(currentReading - distanceInTenths / 10));
 }
+
+/** The times that `storedShift` already has are accepted, because they may come from a phone whose clock is fast. */
+export function isFutureShiftTime(instant: string, storedShift: ShiftTimes | undefined, now: Date): boolean {
+  return new Date(instant) > now && instant !== storedShift?.startAt && instant !== storedShift?.endAt;
+}

@@ -1,6 +1,6 @@
 import type { BaseRecord } from '../records/fields';
 
-type Version = Pick<BaseRecord, 'updatedAt' | 'deletedAt'>;
+type Version = Pick<BaseRecord, 'updatedAt' | 'deletedAt'> & { status?: string };
 
 function compareText(left: string, right: string): number {
   return Number(left > right) - Number(left < right);
@@ -15,11 +15,15 @@ function serializeCanonically(record: BaseRecord): string {
   );
 }
 
-/** Positive when `left` supersedes `right`: a tombstone beats any edit, then the later `updatedAt` wins. */
+/** Deleting a record and ending a shift are final: an edit from a phone that had not seen them cannot undo them. */
+function getFinality({ deletedAt, status }: Version): number {
+  if (deletedAt !== null) return 2;
+  return status === 'closed' ? 1 : 0;
+}
+
+/** Positive when `left` supersedes `right`: the more final version wins, then the later `updatedAt`. */
 export function compareVersions(left: Version, right: Version): number {
-  return (
-    Number(left.deletedAt !== null) - Number(right.deletedAt !== null) || compareText(left.updatedAt, right.updatedAt)
-  );
+  return getFinality(left) - getFinality(right) || compareText(left.updatedAt, right.updatedAt);
 }
 
 /** A total order: equal versions are ordered by content, and 0 means the records are identical. */

@@ -50,6 +50,8 @@ export function TextBox({
         maxFontSizeMultiplier={size === 'large' ? 1.2 : MAX_FONT_SCALE}
         placeholderTextColor={colors.secondary}
         onChangeText={onChange}
+        // iOS scrolls a multiline input above the keyboard only when the input does not scroll itself.
+        scrollEnabled={!inputProps.multiline}
         style={[styles.input, styles[size], inputProps.multiline && styles.multiline, { color: colors.text }]}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
@@ -81,5 +83,5 @@ const styles = StyleSheet.create({
   },
   regular: { fontFamily: TEXT_VARIANTS.body.fontFamily, fontSize: 16 },
   large: { fontFamily: TEXT_VARIANTS.hero.fontFamily, fontSize: 30 },
-  multiline: { maxHeight: 140, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
 });

@@ -10,8 +10,14 @@ import { Stack } from './Stack';
 import { StatRow } from './Stat';
 import { Text } from './Text';
 
+interface TotalsCardProps {
+  totals: Totals;
+  /** The net of shifts with an unknown distance, which the rate per distance leaves out. */
+  unmeasuredNetMinor?: number;
+}
+
 /** Net profit and the figures behind it, for a period or a shift. */
-export function TotalsCard({ totals }: { totals: Totals }): ReactNode {
+export function TotalsCard({ totals, unmeasuredNetMinor = 0 }: TotalsCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatDistance, formatDuration, distanceUnit } = useFormat();
   const { netMinor, incomeMinor, expenseMinor, distanceM, durationMs } = totals;
@@ -45,7 +51,7 @@ export function TotalsCard({ totals }: { totals: Totals }): ReactNode {
         stats={[
           {
             label: t(`units.${distanceUnit}.netPer`),
-            value: formatMoney(computeDistanceRate(netMinor, distanceM, distanceUnit)),
+            value: formatMoney(computeDistanceRate(netMinor - unmeasuredNetMinor, distanceM, distanceUnit)),
             testID: 'net-per-distance',
           },
           {
@@ -55,6 +61,11 @@ export function TotalsCard({ totals }: { totals: Totals }): ReactNode {
           },
         ]}
       />
+      {unmeasuredNetMinor !== 0 && !!distanceM && (
+        <Text variant="caption" color="secondary">
+          {t('home.unmeasuredShifts', { rate: t(`units.${distanceUnit}.netPer`) })}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -9,19 +9,25 @@ import { maintenanceRecords } from './schema/vehicles';
 
 export const ODOMETER_TOPICS: Topic[] = ['vehicle', 'shift', 'maintenanceRecord'];
 
+export interface LatestReading {
+  reading: number;
+  /** True when a later shift ended without a reading, so the odometer has moved on. */
+  isOutdated: boolean;
+}
+
 /**
- * Derives the current odometer in `unit`: the latest dated reading on the vehicle, its shifts or its
+ * Finds, in `unit`, the latest dated reading on the vehicle, its shifts or its
  * maintenance records. A null `vehicle` covers the shifts that have no vehicle.
  */
-export async function getCurrentOdometer(
+export async function findLatestReading(
   db: Database,
   vehicle: Vehicle | null,
   unit: DistanceUnit,
-): Promise<number | null> {
+): Promise<LatestReading | null> {
   const vehicleId = vehicle?.id ?? null;
   const vehicleUnit = vehicle?.odometerUnit ?? unit;
-  const [latest] = await db.values<[number, DistanceUnit]>(sql`
-    select reading, unit from (
+  const [latest] = await db.values<[number, DistanceUnit, string]>(sql`
+    select reading, unit, read_at from (
       select coalesce(${shifts.endOdometer}, ${shifts.startOdometer}) as reading, ${shifts.odometerUnit} as unit,
         iif(${shifts.endOdometer} is null, ${shifts.startAt}, ${shifts.endAt}) as read_at
       from ${shifts} where ${shifts.vehicleId} is ${vehicleId} and ${shifts.deletedAt} is null
@@ -31,5 +37,21 @@ export async function getCurrentOdometer(
       union all
       select ${vehicle?.odometerReading ?? null}, ${vehicleUnit}, ${vehicle?.odometerReadAt ?? null}
     ) where reading is not null order by read_at desc, reading desc limit 1`);
-  return latest === undefined ? null : convertFromMeters(convertToMeters(...latest), unit);
+  if (latest === undefined) return null;
+
+  const [reading, readingUnit, readAt] = latest;
+  const laterShifts = await db.values(sql`select 1 from ${shifts}
+    where ${shifts.vehicleId} is ${vehicleId} and ${shifts.deletedAt} is null and ${shifts.endAt} > ${readAt} limit 1`);
+  return {
+    reading: convertFromMeters(convertToMeters(reading, readingUnit), unit),
+    isOutdated: laterShifts.length > 0,
+  };
+}
+
+export async function getCurrentOdometer(
+  db: Database,
+  vehicle: Vehicle | null,
+  unit: DistanceUnit,
+): Promise<number | null> {
+  return (await findLatestReading(db, vehicle, unit))?.reading ?? null;
 }

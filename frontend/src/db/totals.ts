@@ -6,6 +6,7 @@ import { addMoneySums, computeTotals, type MoneySums, type Totals } from '@roadt
 import { and, count, eq, gte, isNull, lt, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from './database';
+import { matchAny } from './records';
 import { transactions } from './schema/ledger';
 import { shifts } from './schema/shifts';
 
@@ -17,6 +18,7 @@ export interface TransactionFilter {
   categoryId?: string | null;
   vehicleId?: string;
   shiftId?: string;
+  shiftIds?: string[];
   noteSearch?: string;
 }
 
@@ -60,6 +62,7 @@ export function matchTransactions(filter: TransactionFilter): SQL | undefined {
     if (value !== undefined)
       conditions.push(value === null ? isNull(transactions[field]) : eq(transactions[field], value));
   }
+  if (filter.shiftIds) conditions.push(matchAny(transactions.shiftId, filter.shiftIds));
   for (const word of filter.noteSearch?.match(/\S+/g) ?? []) {
     conditions.push(sql`${transactions.note} glob ${createSearchPattern(word)}`);
   }

@@ -1,5 +1,6 @@
 import type { FieldsOf } from '@roadtally/domain/records/entities';
 import type { Transaction } from '@roadtally/domain/records/ledger';
+import type { MaintenanceRecord } from '@roadtally/domain/records/vehicles';
 import { and, desc, eq, sql } from 'drizzle-orm';
 
 import type { Database } from './database';
@@ -26,17 +27,17 @@ export function listTransactions(
     .limit(limit);
 }
 
+export function listLinkedMaintenance(db: Database, transactionId: string): Promise<MaintenanceRecord[]> {
+  return listRecords(db, 'maintenanceRecord', eq(maintenanceRecords.transactionId, transactionId));
+}
+
 /** A maintenance record mirrors its linked expense, and loses its cost when `expense` is null. */
 async function updateLinkedMaintenance(
   writer: Writer,
   transactionId: string,
   expense: Transaction | null,
 ): Promise<void> {
-  const linkedRecords = await listRecords(
-    writer.tx,
-    'maintenanceRecord',
-    eq(maintenanceRecords.transactionId, transactionId),
-  );
+  const linkedRecords = await listLinkedMaintenance(writer.tx, transactionId);
   const fields =
     expense === null
       ? { costMinor: null, transactionId: null }

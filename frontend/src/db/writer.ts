@@ -40,6 +40,7 @@ export class Writer {
     if (previous) return this.writeNextVersion(entity, previous, fields);
     const timestamp = this.now.toISOString();
     const record = parseRecord(entity, { ...fields, id, createdAt: timestamp, updatedAt: timestamp });
+    await this.replaceAttachment(id, null, getAttachmentId(record));
     await this.writeVersions(entity, [record]);
     return record;
   }
@@ -78,6 +79,13 @@ export class Writer {
     return true;
   }
 
+  private async replaceAttachment(ownerId: string, previousId: string | null, nextId: string | null): Promise<void> {
+    if (previousId === nextId) return;
+    if (previousId !== null) await this.delete('attachment', previousId);
+    const attachment = await findRecord(this.tx, 'attachment', nextId);
+    if (attachment !== null) await this.writeNextVersion('attachment', attachment, { ownerId });
+  }
+
   /** Returns `previous` itself when nothing changes, so that a no-op save cannot supersede another phone's edit. */
   private async prepareNextVersion<Name extends Entity>(
     entity: Name,
@@ -89,10 +97,7 @@ export class Writer {
     const next = parseRecord(entity, { ...previous, ...definedFields, id, createdAt, updatedAt });
     if (compareRecords(next, previous) === 0) return previous;
 
-    const previousAttachmentId = getAttachmentId(previous);
-    if (previousAttachmentId !== null && previousAttachmentId !== getAttachmentId(next)) {
-      await this.delete('attachment', previousAttachmentId);
-    }
+    await this.replaceAttachment(id, getAttachmentId(previous), getAttachmentId(next));
     return { ...next, updatedAt: getNextUpdatedAt(updatedAt, this.now) };
   }
 

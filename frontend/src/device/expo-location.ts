@@ -1,7 +1,7 @@
 import type { Fix } from '@roadtally/domain/routes/fixes';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 import { classifyLocationAccess, type LocationAccess, type LocationTracker } from './location';
 
@@ -44,7 +44,12 @@ export const expoLocation: LocationTracker = {
     if (foreground.granted) await Location.requestBackgroundPermissionsAsync();
     return getAccess();
   },
-  openSettings: () => Linking.openSettings(),
+  openSettings: async () => {
+    // Android's page for the app has no switch for the location service itself.
+    if (Platform.OS === 'android' && !(await Location.hasServicesEnabledAsync()))
+      await Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
+    else await Linking.openSettings();
+  },
   startUpdates: async ({ title, body }) => {
     // Android throws when a foreground service starts in the background. The app calls again on foregrounding.
     if (AppState.currentState === 'background') return;

@@ -47,6 +47,8 @@ export function useEditorForm<Values extends FieldValues, Output>({
 
   usePreventRemove(isDirty, ({ data }) => {
     if (isClosedRef.current) return navigation.dispatch(data.action);
+    // The running save closes the screen, or shows its error.
+    if (submitForm.isSubmitting) return;
     void requestConfirmation({
       title: t('common.discard.title'),
       message: t('common.discard.message'),

@@ -12,6 +12,7 @@ import type { Store } from '@/db/store';
 import type { Writer } from '@/db/writer';
 
 import { serverCheckpoint } from './checkpoint';
+import { repairLinks } from './repair-links';
 
 export const pullCursor = defineLocalValue<string | null>('pullCursor', null);
 /** False until this phone has pulled the account's whole history once. */
@@ -55,6 +56,8 @@ async function applyRemoteRecords(writer: Writer, entity: Entity, remoteRecords:
 /** A page and its cursor commit together, so an interrupted pull resumes without a gap. */
 async function applyPage(writer: Writer, page: PullResponse): Promise<void> {
   for (const [entity, records] of groupByEntity(page.changes)) await applyRemoteRecords(writer, entity, records);
+  if (!page.hasMore && (writer.changedTopics.size > 0 || (await hasPendingPages.read(writer.tx))))
+    await repairLinks(writer);
   await pullCursor.write(writer, page.cursor);
   if (page.hasMore !== (await hasPendingPages.read(writer.tx))) await hasPendingPages.write(writer, page.hasMore);
   await serverCheckpoint.write(writer, page.checkpoint);

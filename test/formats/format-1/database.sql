@@ -21,6 +21,7 @@ CREATE TABLE public.attachments (
     updated_at timestamp(3) with time zone NOT NULL,
     deleted_at timestamp(3) with time zone,
     storage_key text,
+    owner_id uuid,
     mime text NOT NULL,
     kind text NOT NULL,
     extract_status text NOT NULL,
@@ -47,7 +48,8 @@ CREATE TABLE public.categories (
     updated_at timestamp(3) with time zone NOT NULL,
     deleted_at timestamp(3) with time zone,
     name text NOT NULL,
-    kind text NOT NULL
+    kind text NOT NULL,
+    replacement_id uuid
 );
 CREATE TABLE public.chat_messages (
     user_id uuid NOT NULL,
@@ -279,56 +281,56 @@ CREATE TABLE public.vehicles (
 );
 ALTER TABLE ONLY drizzle.__drizzle_migrations ALTER COLUMN id SET DEFAULT nextval('drizzle.__drizzle_migrations_id_seq'::regclass);
 ALTER TABLE ONLY public.file_removals ALTER COLUMN id SET DEFAULT nextval('public.file_removals_id_seq'::regclass);
-INSERT INTO drizzle.__drizzle_migrations VALUES (1, '174ac876679a611e4c88a76dd778b5d2a09b69700dddd0a5ba6cca65a4dc5e02', 1799456180282);
-INSERT INTO drizzle.__drizzle_migrations VALUES (2, '692a2e22e492abab5fbcbb3d243b98a5c4ee4943530b74117ceb8f9ab4b72206', 1799456183037);
-INSERT INTO public.attachments VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', '9fd73f67-e05a-584b-8bef-aed02a0d4030', 1799457287312853, '2027-01-09 01:14:46.023+00', '2027-01-09 01:14:46.023+00', NULL, NULL, 'image/jpeg', 'receipt', 'done', '{"amountMinor": {"value": 3000, "confidence": 0.95}}');
-INSERT INTO public.budgets VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', '7ab36317-9ee5-4b4a-b625-7176fe134846', 1799457287345478, '2027-01-09 01:14:46.041+00', '2027-01-09 01:14:46.041+00', NULL, '8e9eb9b1-0fb6-5c44-8764-c3a5f517ba3c', 'month', 10000, 80, '[]');
-INSERT INTO public.categories VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', '1c9943e8-fbd5-5122-9c50-9dfc033d8e40', 1799457287209333, '1970-01-01 00:00:00.002+00', '1970-01-01 00:00:00.002+00', NULL, 'Food', 'food');
-INSERT INTO public.categories VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', '3e668a2e-a7a9-56e4-b364-8d28b0a6d48e', 1799457287209334, '1970-01-01 00:00:00.007+00', '1970-01-01 00:00:00.007+00', NULL, 'Insurance', 'insurance');
-INSERT INTO public.categories VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', '535bcb83-2b6e-585d-b684-55806b394190', 1799457287209335, '1970-01-01 00:00:00.001+00', '1970-01-01 00:00:00.001+00', NULL, 'Charging', 'fuel');
-INSERT INTO public.categories VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', '8e9eb9b1-0fb6-5c44-8764-c3a5f517ba3c', 1799457287209336, '1970-01-01 00:00:00+00', '1970-01-01 00:00:00+00', NULL, 'Fuel', 'fuel');
-INSERT INTO public.categories VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 'b9193194-a9a2-56a0-914b-5e247bc3518f', 1799457287209337, '1970-01-01 00:00:00.004+00', '1970-01-01 00:00:00.004+00', NULL, 'Parking', 'fees');
-INSERT INTO public.categories VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 'c8e89b4b-947b-55e8-93d9-78780adf7e76', 1799457287209338, '1970-01-01 00:00:00.003+00', '1970-01-01 00:00:00.003+00', NULL, 'Tolls', 'fees');
-INSERT INTO public.categories VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 'ca4d5584-bdc3-506c-ab80-92acdbf88ff8', 1799457287209339, '1970-01-01 00:00:00.006+00', '1970-01-01 00:00:00.006+00', NULL, 'Phone', 'phone');
-INSERT INTO public.categories VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 'd78323df-2266-5a3f-aa81-743dd2890bea', 1799457287209340, '1970-01-01 00:00:00.008+00', '1970-01-01 00:00:00.008+00', NULL, 'Fees', 'fees');
-INSERT INTO public.categories VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 'f3cd5d8b-dd19-522e-b640-a75c6bdb3322', 1799457287209341, '1970-01-01 00:00:00.005+00', '1970-01-01 00:00:00.005+00', NULL, 'Maintenance', 'maintenance');
-INSERT INTO public.categories VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 'fce36658-3810-5b6b-8a76-01587c2d6f5f', 1799457287209342, '1970-01-01 00:00:00.009+00', '1970-01-01 00:00:00.009+00', NULL, 'Other', 'other');
-INSERT INTO public.chat_messages VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', '60ce444b-c19d-4848-acea-b52f427fef61', 1799457285854499, '2027-01-09 01:14:45.837+00', '2027-01-09 01:14:45.837+00', NULL, 'user', 'Net this week?', NULL);
-INSERT INTO public.document_records VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 'f08d27b8-1ae9-4f3c-a4ed-5477720617a3', 1799457287337971, '2027-01-09 01:14:46.023+00', '2027-01-09 01:14:46.023+00', NULL, '9cee737b-37bd-53ba-8ebc-c1f814437de5', 'insurance', 'Policy', '2026-12-31', 14, NULL);
-INSERT INTO public.goal_contributions VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', '0ccf111e-a0a8-4586-b3c1-a81b5d299b1e', 1799457287379940, '2027-01-09 01:14:46.042+00', '2027-01-09 01:14:46.042+00', NULL, '71d2fab4-f2be-5609-bbb7-aaeed947f78a', -1250, '2026-03-06 21:00:00+00');
-INSERT INTO public.goal_contributions VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', '352039ee-715b-4cfe-9800-5d7dc4d8d421', 1799457287379941, '2027-01-09 01:14:46.042+00', '2027-01-09 01:14:46.042+00', NULL, '71d2fab4-f2be-5609-bbb7-aaeed947f78a', 5000, '2026-03-02 21:00:00+00');
-INSERT INTO public.maintenance_records VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 'db0dcacb-cc9d-463f-b99a-64d90c4eb1d9', 1799457287323587, '2027-01-09 01:14:46.023+00', '2027-01-09 01:14:46.023+00', NULL, '9cee737b-37bd-53ba-8ebc-c1f814437de5', '2026-03-05 15:00:00+00', 10300, 'Oil', NULL, NULL, '', NULL);
-INSERT INTO public.platforms VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', '00000000-0000-4000-8000-000000000001', 1799457287224914, '2020-01-01 00:00:00+00', '2027-01-09 01:14:46.009+00', NULL, 'Uber', '#3B63DD', false);
-INSERT INTO public.platforms VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', '00000000-0000-4000-8000-000000000002', 1799457287224915, '2020-01-02 00:00:00+00', '2027-01-09 01:14:46.009+00', NULL, 'DoorDash', '#D12F3F', false);
-INSERT INTO public.profiles VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 'e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 1799457287186298, '2027-01-09 01:14:45.992+00', '2027-01-09 01:14:45.992+00', NULL, 'USD', 'mi');
-INSERT INTO public.reports VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', '2dc64245-5866-4fef-b435-c19d06305a9a', 1799457287421237, '2027-01-09 01:14:46.042+00', '2027-01-09 01:14:46.042+00', NULL, '2026-03-01', '2026-03-31', '2026-04-01 12:00:00+00', 'ABCDEFGH2345', '{"net": 13550, "miles": 210.5, "income": 16550, "expense": 3000, "txCount": 3, "shiftCount": 2}', 'made-up', '{"kind": "all"}', 'UTC', NULL, NULL, NULL, NULL);
-INSERT INTO public.savings_goals VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', '71d2fab4-f2be-5609-bbb7-aaeed947f78a', 1799457287363424, '2027-01-09 01:14:46.041+00', '2027-01-09 01:14:46.041+00', NULL, 'Tires', 40000, NULL, 'active', 1, 9);
-INSERT INTO public.sent_alerts VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', '23ac7ee4-78e1-48a3-ae31-273c3aff12d9', 1799457287395657, '2027-01-09 01:14:46.042+00', '2027-01-09 01:14:46.042+00', NULL, 'made-up');
-INSERT INTO public.shift_routes VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', '2f939e92-e273-5ef8-9c0f-bf56919ba52c', 1799457287280125, '2027-01-09 01:14:46.02+00', '2027-01-09 01:14:46.02+00', NULL, '_p~iF~ps|U_ulLnnqC');
-INSERT INTO public.shifts VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', '1f99afd2-20e2-4878-8ffc-cc8aed164382', 1799457287257928, '2027-01-09 01:14:46.019+00', '2027-01-09 01:14:46.019+00', NULL, '9cee737b-37bd-53ba-8ebc-c1f814437de5', '["00000000-0000-4000-8000-000000000001"]', 'odometer', 'closed', '2026-03-02 14:00:00+00', '2026-03-02 20:00:00+00', 'mi', 10000, 10085.5, NULL, 0, 0);
-INSERT INTO public.shifts VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', '2f939e92-e273-5ef8-9c0f-bf56919ba52c', 1799457287257929, '2027-01-09 01:14:46.02+00', '2027-01-09 01:14:46.02+00', NULL, NULL, '["00000000-0000-4000-8000-000000000002"]', 'gps', 'closed', '2026-03-03 22:00:00+00', '2026-03-04 00:00:00+00', 'mi', NULL, NULL, NULL, 201168, 2);
-INSERT INTO public.sync_checkpoints VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 1799457285854499);
-INSERT INTO public.sync_checkpoints VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 1799457287186298);
-INSERT INTO public.sync_checkpoints VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 1799457287209342);
-INSERT INTO public.sync_checkpoints VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 1799457287224915);
-INSERT INTO public.sync_checkpoints VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 1799457287243250);
-INSERT INTO public.sync_checkpoints VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 1799457287257929);
-INSERT INTO public.sync_checkpoints VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 1799457287280125);
-INSERT INTO public.sync_checkpoints VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 1799457287291301);
-INSERT INTO public.sync_checkpoints VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 1799457287312853);
-INSERT INTO public.sync_checkpoints VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 1799457287323587);
-INSERT INTO public.sync_checkpoints VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 1799457287337971);
-INSERT INTO public.sync_checkpoints VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 1799457287345478);
-INSERT INTO public.sync_checkpoints VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 1799457287363424);
-INSERT INTO public.sync_checkpoints VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 1799457287379941);
-INSERT INTO public.sync_checkpoints VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 1799457287395657);
-INSERT INTO public.sync_checkpoints VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 1799457287421237);
-INSERT INTO public.transactions VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', '4ead8b3c-cb0b-410f-b7ee-1a31a5a756d6', 1799457287291298, '2027-01-09 01:14:46.021+00', '2027-01-09 01:14:46.021+00', NULL, 'income', 12000, '2026-03-02 20:00:00+00', '00000000-0000-4000-8000-000000000001', NULL, NULL, '9cee737b-37bd-53ba-8ebc-c1f814437de5', '', NULL, 'manual');
-INSERT INTO public.transactions VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', '9d6020da-7c43-4dc5-9147-1a4d2c51a75f', 1799457287291299, '2027-01-09 01:14:46.022+00', '2027-01-09 01:14:46.022+00', '2026-03-02 13:05:00+00', 'expense', 999, '2026-03-02 13:00:00+00', NULL, '8e9eb9b1-0fb6-5c44-8764-c3a5f517ba3c', NULL, NULL, '', NULL, 'manual');
-INSERT INTO public.transactions VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', '9f8d2210-5d2b-4bac-b54e-db37dbda4b68', 1799457287291300, '2027-01-09 01:14:46.021+00', '2027-01-09 01:14:46.021+00', NULL, 'expense', 3000, '2026-03-02 13:00:00+00', NULL, '8e9eb9b1-0fb6-5c44-8764-c3a5f517ba3c', NULL, NULL, 'O''Hare ⛽', '9fd73f67-e05a-584b-8bef-aed02a0d4030', 'scan');
-INSERT INTO public.transactions VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 'def015b8-6f00-46a8-b2a3-4b2bf7fe8d3a', 1799457287291301, '2027-01-09 01:14:46.021+00', '2027-01-09 01:14:46.021+00', NULL, 'income', 4550, '2026-03-03 23:00:00+00', '00000000-0000-4000-8000-000000000002', NULL, '2f939e92-e273-5ef8-9c0f-bf56919ba52c', NULL, '', NULL, 'manual');
-INSERT INTO public.users VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', 'fixture@example.test', '$argon2id$v=19$m=19456,t=2,p=1$+S9RzTAaGNomaiL9sn1Rdw$xdspul1f0peA2zUHIdkD64z3S8ykUIghnmL/xGAUs+0', false, false, NULL, 1799457287421237, '2027-01-09 01:14:45.76+00');
-INSERT INTO public.vehicles VALUES ('e4ae1aff-f961-4a07-84b2-5a02fa3684e7', '9cee737b-37bd-53ba-8ebc-c1f814437de5', 1799457287243250, '2027-01-09 01:14:46.01+00', '2027-01-09 01:14:46.01+00', NULL, 'Prius', NULL, NULL, 2019, NULL, 'mi', NULL, NULL);
+INSERT INTO drizzle.__drizzle_migrations VALUES (1, '439a506b2fe58338d28de586cdb3b389bde1f697e0fffe15cf3b73b20b3ee156', 1799458740572);
+INSERT INTO drizzle.__drizzle_migrations VALUES (2, '692a2e22e492abab5fbcbb3d243b98a5c4ee4943530b74117ceb8f9ab4b72206', 1799458742388);
+INSERT INTO public.attachments VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', '9fd73f67-e05a-584b-8bef-aed02a0d4030', 1799458749261057, '2027-01-09 01:39:08.874+00', '2027-01-09 01:39:08.874+00', NULL, NULL, NULL, 'image/jpeg', 'receipt', 'done', '{"amountMinor": {"value": 3000, "confidence": 0.95}}');
+INSERT INTO public.budgets VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', '3badb8b6-03b4-4a1d-b654-680e9ce0270c', 1799458749276775, '2027-01-09 01:39:08.884+00', '2027-01-09 01:39:08.884+00', NULL, '8e9eb9b1-0fb6-5c44-8764-c3a5f517ba3c', 'month', 10000, 80, '[]');
+INSERT INTO public.categories VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', '1c9943e8-fbd5-5122-9c50-9dfc033d8e40', 1799458749183433, '1970-01-01 00:00:00.002+00', '1970-01-01 00:00:00.002+00', NULL, 'Food', 'food', NULL);
+INSERT INTO public.categories VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', '3e668a2e-a7a9-56e4-b364-8d28b0a6d48e', 1799458749183434, '1970-01-01 00:00:00.007+00', '1970-01-01 00:00:00.007+00', NULL, 'Insurance', 'insurance', NULL);
+INSERT INTO public.categories VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', '535bcb83-2b6e-585d-b684-55806b394190', 1799458749183435, '1970-01-01 00:00:00.001+00', '1970-01-01 00:00:00.001+00', NULL, 'Charging', 'fuel', NULL);
+INSERT INTO public.categories VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', '8e9eb9b1-0fb6-5c44-8764-c3a5f517ba3c', 1799458749183436, '1970-01-01 00:00:00+00', '1970-01-01 00:00:00+00', NULL, 'Fuel', 'fuel', NULL);
+INSERT INTO public.categories VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 'b9193194-a9a2-56a0-914b-5e247bc3518f', 1799458749183437, '1970-01-01 00:00:00.004+00', '1970-01-01 00:00:00.004+00', NULL, 'Parking', 'fees', NULL);
+INSERT INTO public.categories VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 'c8e89b4b-947b-55e8-93d9-78780adf7e76', 1799458749183438, '1970-01-01 00:00:00.003+00', '1970-01-01 00:00:00.003+00', NULL, 'Tolls', 'fees', NULL);
+INSERT INTO public.categories VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 'ca4d5584-bdc3-506c-ab80-92acdbf88ff8', 1799458749183439, '1970-01-01 00:00:00.006+00', '1970-01-01 00:00:00.006+00', NULL, 'Phone', 'phone', NULL);
+INSERT INTO public.categories VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 'd78323df-2266-5a3f-aa81-743dd2890bea', 1799458749183440, '1970-01-01 00:00:00.008+00', '1970-01-01 00:00:00.008+00', NULL, 'Fees', 'fees', NULL);
+INSERT INTO public.categories VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 'f3cd5d8b-dd19-522e-b640-a75c6bdb3322', 1799458749183441, '1970-01-01 00:00:00.005+00', '1970-01-01 00:00:00.005+00', NULL, 'Maintenance', 'maintenance', NULL);
+INSERT INTO public.categories VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 'fce36658-3810-5b6b-8a76-01587c2d6f5f', 1799458749183442, '1970-01-01 00:00:00.009+00', '1970-01-01 00:00:00.009+00', NULL, 'Other', 'other', NULL);
+INSERT INTO public.chat_messages VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', '2c0f8e22-4fe5-4bbf-8df2-75a688696ebd', 1799458748691570, '2027-01-09 01:39:08.667+00', '2027-01-09 01:39:08.667+00', NULL, 'user', 'Net this week?', NULL);
+INSERT INTO public.document_records VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 'd08a2000-0e73-4dc5-82ef-b37e4f65be5b', 1799458749271716, '2027-01-09 01:39:08.875+00', '2027-01-09 01:39:08.875+00', NULL, '9cee737b-37bd-53ba-8ebc-c1f814437de5', 'insurance', 'Policy', '2026-12-31', 14, NULL);
+INSERT INTO public.goal_contributions VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', '0b32868b-f6e0-411e-b638-69600b26d831', 1799458749291469, '2027-01-09 01:39:08.885+00', '2027-01-09 01:39:08.885+00', NULL, '71d2fab4-f2be-5609-bbb7-aaeed947f78a', 5000, '2026-03-02 21:00:00+00');
+INSERT INTO public.goal_contributions VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', '165d839b-36e6-4233-b2a2-8734f7b321f9', 1799458749291470, '2027-01-09 01:39:08.885+00', '2027-01-09 01:39:08.885+00', NULL, '71d2fab4-f2be-5609-bbb7-aaeed947f78a', -1250, '2026-03-06 21:00:00+00');
+INSERT INTO public.maintenance_records VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 'a7dc66e7-1c84-42b8-b37e-3eadf7ce15b9', 1799458749266290, '2027-01-09 01:39:08.875+00', '2027-01-09 01:39:08.875+00', NULL, '9cee737b-37bd-53ba-8ebc-c1f814437de5', '2026-03-05 15:00:00+00', 10300, 'Oil', NULL, NULL, '', NULL);
+INSERT INTO public.platforms VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', '00000000-0000-4000-8000-000000000001', 1799458749197146, '2020-01-01 00:00:00+00', '2027-01-09 01:39:08.851+00', NULL, 'Uber', '#3B63DD', false);
+INSERT INTO public.platforms VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', '00000000-0000-4000-8000-000000000002', 1799458749197147, '2020-01-02 00:00:00+00', '2027-01-09 01:39:08.86+00', NULL, 'DoorDash', '#D12F3F', false);
+INSERT INTO public.profiles VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 'f9b40074-406b-46a3-b12a-3e71ec0d5a11', 1799458749176730, '2027-01-09 01:39:08.836+00', '2027-01-09 01:39:08.836+00', NULL, 'USD', 'mi');
+INSERT INTO public.reports VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', '2b439a39-696d-477c-a7c4-719f95e6b551', 1799458749304194, '2027-01-09 01:39:08.885+00', '2027-01-09 01:39:08.885+00', NULL, '2026-03-01', '2026-03-31', '2026-04-01 12:00:00+00', 'ABCDEFGH2345', '{"net": 13550, "miles": 210.5, "income": 16550, "expense": 3000, "txCount": 3, "shiftCount": 2}', 'made-up', '{"kind": "all"}', 'UTC', NULL, NULL, NULL, NULL);
+INSERT INTO public.savings_goals VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', '71d2fab4-f2be-5609-bbb7-aaeed947f78a', 1799458749286191, '2027-01-09 01:39:08.885+00', '2027-01-09 01:39:08.885+00', NULL, 'Tires', 40000, NULL, 'active', 1, 9);
+INSERT INTO public.sent_alerts VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', '9f5259c2-727a-4f2a-bac7-f94e51fd0b51', 1799458749297490, '2027-01-09 01:39:08.885+00', '2027-01-09 01:39:08.885+00', NULL, 'made-up');
+INSERT INTO public.shift_routes VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', '2f939e92-e273-5ef8-9c0f-bf56919ba52c', 1799458749248066, '2027-01-09 01:39:08.863+00', '2027-01-09 01:39:08.863+00', NULL, '_p~iF~ps|U_ulLnnqC');
+INSERT INTO public.shifts VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', '2f939e92-e273-5ef8-9c0f-bf56919ba52c', 1799458749240782, '2027-01-09 01:39:08.863+00', '2027-01-09 01:39:08.863+00', NULL, NULL, '["00000000-0000-4000-8000-000000000002"]', 'gps', 'closed', '2026-03-03 22:00:00+00', '2026-03-04 00:00:00+00', 'mi', NULL, NULL, NULL, 201168, 2);
+INSERT INTO public.shifts VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', '4473657c-8066-47c0-9776-a8582bbe3d37', 1799458749240783, '2027-01-09 01:39:08.861+00', '2027-01-09 01:39:08.861+00', NULL, '9cee737b-37bd-53ba-8ebc-c1f814437de5', '["00000000-0000-4000-8000-000000000001"]', 'odometer', 'closed', '2026-03-02 14:00:00+00', '2026-03-02 20:00:00+00', 'mi', 10000, 10085.5, NULL, 0, 0);
+INSERT INTO public.sync_checkpoints VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 1799458748691570);
+INSERT INTO public.sync_checkpoints VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 1799458749176730);
+INSERT INTO public.sync_checkpoints VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 1799458749183442);
+INSERT INTO public.sync_checkpoints VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 1799458749197147);
+INSERT INTO public.sync_checkpoints VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 1799458749209963);
+INSERT INTO public.sync_checkpoints VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 1799458749240783);
+INSERT INTO public.sync_checkpoints VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 1799458749248066);
+INSERT INTO public.sync_checkpoints VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 1799458749253788);
+INSERT INTO public.sync_checkpoints VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 1799458749261057);
+INSERT INTO public.sync_checkpoints VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 1799458749266290);
+INSERT INTO public.sync_checkpoints VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 1799458749271716);
+INSERT INTO public.sync_checkpoints VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 1799458749276775);
+INSERT INTO public.sync_checkpoints VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 1799458749286191);
+INSERT INTO public.sync_checkpoints VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 1799458749291470);
+INSERT INTO public.sync_checkpoints VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 1799458749297490);
+INSERT INTO public.sync_checkpoints VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 1799458749304194);
+INSERT INTO public.transactions VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', '273ef9b4-3d38-41ab-9d07-538a04111433', 1799458749253785, '2027-01-09 01:39:08.872+00', '2027-01-09 01:39:08.872+00', NULL, 'expense', 3000, '2026-03-02 13:00:00+00', NULL, '8e9eb9b1-0fb6-5c44-8764-c3a5f517ba3c', NULL, NULL, 'O''Hare ⛽', '9fd73f67-e05a-584b-8bef-aed02a0d4030', 'scan');
+INSERT INTO public.transactions VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', '7c0e0fe8-aa62-48ea-9b5d-51d377505e9e', 1799458749253786, '2027-01-09 01:39:08.863+00', '2027-01-09 01:39:08.863+00', NULL, 'income', 12000, '2026-03-02 20:00:00+00', '00000000-0000-4000-8000-000000000001', NULL, NULL, '9cee737b-37bd-53ba-8ebc-c1f814437de5', '', NULL, 'manual');
+INSERT INTO public.transactions VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', '85615884-9579-4251-a48d-f3ef2c2d46f9', 1799458749253787, '2027-01-09 01:39:08.872+00', '2027-01-09 01:39:08.872+00', NULL, 'income', 4550, '2026-03-03 23:00:00+00', '00000000-0000-4000-8000-000000000002', NULL, '2f939e92-e273-5ef8-9c0f-bf56919ba52c', NULL, '', NULL, 'manual');
+INSERT INTO public.transactions VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 'a24e7f48-2120-469b-85a0-439b443248ce', 1799458749253788, '2027-01-09 01:39:08.874+00', '2027-01-09 01:39:08.874+00', '2026-03-02 13:05:00+00', 'expense', 999, '2026-03-02 13:00:00+00', NULL, '8e9eb9b1-0fb6-5c44-8764-c3a5f517ba3c', NULL, NULL, '', NULL, 'manual');
+INSERT INTO public.users VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', 'fixture@example.test', '$argon2id$v=19$m=19456,t=2,p=1$+Qv5iRf7flsd8PJ9LKnt8A$bNPRoRUcH7V0/cHNRDkYkd4XO+rKE4ZcHuwTVKVK2+U', false, false, NULL, 1799458749304194, '2027-01-09 01:39:08.625+00');
+INSERT INTO public.vehicles VALUES ('f9b40074-406b-46a3-b12a-3e71ec0d5a11', '9cee737b-37bd-53ba-8ebc-c1f814437de5', 1799458749209963, '2027-01-09 01:39:08.86+00', '2027-01-09 01:39:08.86+00', NULL, 'Prius', NULL, NULL, 2019, NULL, 'mi', NULL, NULL);
 SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 2, true);
 SELECT pg_catalog.setval('public.file_removals_id_seq', 1, false);
 ALTER TABLE ONLY drizzle.__drizzle_migrations

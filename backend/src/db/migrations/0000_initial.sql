@@ -58,6 +58,7 @@ CREATE TABLE "attachments" (
 	"updated_at" timestamp(3) with time zone NOT NULL,
 	"deleted_at" timestamp(3) with time zone,
 	"storage_key" text,
+	"owner_id" uuid,
 	"mime" text NOT NULL,
 	"kind" text NOT NULL,
 	"extract_status" text NOT NULL,
@@ -74,6 +75,7 @@ CREATE TABLE "categories" (
 	"deleted_at" timestamp(3) with time zone,
 	"name" text NOT NULL,
 	"kind" text NOT NULL,
+	"replacement_id" uuid,
 	CONSTRAINT "categories_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint

@@ -25,7 +25,7 @@ export const platforms = pgTable(
 
 export const categories = pgTable(
   'categories',
-  { ...recordColumns, name: text().notNull(), kind: text({ enum: CATEGORY_KINDS }).notNull() },
+  { ...recordColumns, name: text().notNull(), kind: text({ enum: CATEGORY_KINDS }).notNull(), replacementId: uuid() },
   createRecordIndexes,
 );
 
@@ -52,6 +52,7 @@ export const attachments = pgTable(
   {
     ...recordColumns,
     storageKey: text(),
+    ownerId: uuid(),
     mime: text().notNull(),
     kind: text().$type<Attachment['kind']>().notNull(),
     extractStatus: text().$type<Attachment['extractStatus']>().notNull(),

@@ -14,6 +14,7 @@ CREATE TABLE `attachments` (
 	`updated_at` text NOT NULL,
 	`deleted_at` text,
 	`storage_key` text,
+	`owner_id` text,
 	`mime` text NOT NULL,
 	`kind` text NOT NULL,
 	`extract_status` text NOT NULL,
@@ -26,7 +27,8 @@ CREATE TABLE `categories` (
 	`updated_at` text NOT NULL,
 	`deleted_at` text,
 	`name` text NOT NULL,
-	`kind` text NOT NULL
+	`kind` text NOT NULL,
+	`replacement_id` text
 );
 --> statement-breakpoint
 CREATE TABLE `platforms` (
@@ -153,6 +155,7 @@ CREATE TABLE `scan_drafts` (
 	`kind` text NOT NULL,
 	`status` text NOT NULL,
 	`failure` text,
+	`error_count` integer DEFAULT 0 NOT NULL,
 	`captured_at` text NOT NULL,
 	`last_odometer` real,
 	`fields` text,

@@ -23,6 +23,7 @@ export const categories = sqliteTable('categories', {
   ...recordColumns,
   name: text().notNull(),
   kind: text({ enum: CATEGORY_KINDS }).notNull(),
+  replacementId: text(),
 });
 
 export const transactions = sqliteTable(
@@ -54,6 +55,7 @@ export const transactions = sqliteTable(
 export const attachments = sqliteTable('attachments', {
   ...recordColumns,
   storageKey: text(),
+  ownerId: text(),
   mime: text().notNull(),
   kind: text().$type<Attachment['kind']>().notNull(),
   extractStatus: text().$type<Attachment['extractStatus']>().notNull(),

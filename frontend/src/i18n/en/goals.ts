@@ -80,7 +80,7 @@ export const goals = {
     fillWeek: 'One week: {{amount}}',
     fillAll: 'Everything: {{amount}}',
     notExpense: "Savings aren't expenses, so your net profit stays the same.",
-    overdraft: 'You can withdraw up to {{amount}}, which is what this goal holds.',
+    overdraft: 'You can withdraw up to {{amount}}, which is what this goal holds from that date on.',
     uncoveredWithdrawals: 'That would leave less saved than you withdrew. Correct the withdrawals first.',
     deleteTitle: 'Delete this entry?',
     deleteMessage: "The {{amount}} from {{date}} is removed from this goal's history and total.",

@@ -7,6 +7,7 @@ export const home = {
   emptyMessage: 'Add what you earned or spent, scan a receipt, or start a shift. It all works without signal.',
   emptyPeriodTitle: 'Nothing in this period',
   emptyPeriodMessage: 'Use the arrows to see another period, or add a record below.',
+  unmeasuredShifts: '{{rate}} leaves out shifts that have no distance yet.',
   chartTitle: { day: 'Net by time of day', week: 'Net by day', month: 'Net by day', year: 'Net by month' },
   chartBest: 'Best: {{label}}, {{amount}}',
   chartFrom: 'from {{time}}',

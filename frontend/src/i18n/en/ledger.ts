@@ -29,6 +29,8 @@ export const ledger = {
       deleteTitle: 'Delete this expense?',
     },
     deleteMessage: "{{amount}} on {{date}} will be removed from your totals. This can't be undone.",
+    deleteServiceCostMessage:
+      '{{amount}} on {{date}} will be removed from your totals. Its service record stays, without a cost.',
     deleted: 'Record deleted',
     noShift: 'No shift',
     openShift: 'Open shift',

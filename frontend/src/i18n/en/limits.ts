@@ -58,8 +58,9 @@ export const limits = {
     category: 'Applies to',
     alertAt: 'Alert me at',
     percentOfLimit: '% of the limit',
-    alertHint: "You'll get one alert at {{amount}} and one at the limit.",
-    alertHintAtLimit: "You'll get one alert, at the limit.",
+    alertHint:
+      'Alerts come at {{amount}} and at the limit, each at most once per period, even if you change the limit.',
+    alertHintAtLimit: 'The alert comes at the limit, at most once per period, even if you change the limit.',
     alertInvalid: 'Enter a whole number from 1 to 100.',
     duplicate: {
       week: 'You already have a weekly limit for this. Edit that one, or choose something else.',

@@ -9,7 +9,7 @@ export const reminders = {
   permission: {
     promptTitle: 'Get alerts and reminders?',
     promptMessage:
-      'Roadtally can tell you when spending nears a limit, how a goal stands each week and when a document is about to expire. You choose which in Settings.',
+      'Roadtally can tell you when spending nears a limit, how a goal stands each week, when a document is about to expire and when a shift was left open. You choose which in Settings.',
     turnOn: 'Turn on notifications',
     offTitle: 'Notifications are off',
     offMessage: "Alerts still show on Home, but this phone won't notify you.",

@@ -117,6 +117,12 @@ export const settings = {
     otherPhones: 'Your other phones stop syncing and keep their copy until you remove the app from them.',
     subscription: "Deleting your account doesn't cancel Pro. Cancel it in your app store.",
     exportFirst: 'Export my records first',
+    signedOut: {
+      title: 'This phone is no longer signed in',
+      message:
+        'If you already asked to delete this account, it may be gone. If you can still sign in, it is not: sign in and delete it again. Either way, you can remove its records from this phone now.',
+      confirm: 'Remove from this phone',
+    },
     action: 'Delete my account',
     confirmTitle: 'Delete your account for good?',
     confirmMessage: 'All records and files of {{email}} are deleted, including any that have not synced.',

@@ -6,6 +6,7 @@ export const tracking = {
     title: 'Recording your shift',
     body: 'Roadtally measures your distance until you end the shift.',
   },
+  gap: 'No GPS for {{duration}} of this shift, so some distance may be missing.',
   signal: {
     searching: 'Looking for GPS…',
     receiving: 'Recording by GPS',

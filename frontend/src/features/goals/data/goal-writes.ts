@@ -1,7 +1,6 @@
-import { getCelebrationKey, isOverdraft } from '@roadtally/domain/goals/progress';
+import { getCelebrationKey, getLowestBalance } from '@roadtally/domain/goals/progress';
 import type { GoalContribution, SavingsGoal } from '@roadtally/domain/records/planning';
 
-import { findGoalProgress } from '@/db/goals';
 import { findRecord } from '@/db/records';
 import { recordSentAlert } from '@/db/sent-alerts';
 import { RecordDeletedError, type Writer } from '@/db/writer';
@@ -16,7 +15,7 @@ export type ContributionFields = Pick<GoalContribution, 'amountMinor' | 'date'>;
 
 /** A refused change, after which withdrawals would have exceeded what is saved. */
 export interface Overdraft {
-  /** The goal's balance without the contribution being changed. */
+  /** The goal's lowest balance from that date on, without the contribution being changed. */
   availableMinor: number;
 }
 
@@ -38,16 +37,17 @@ export async function deleteGoal(writer: Writer, goalId: string): Promise<void> 
 
 /** Runs inside the write, because a sync can change the balance while the form is open. */
 async function findOverdraft(
-  { tx, now }: Writer,
+  { tx }: Writer,
   goalId: string,
   id: string,
-  amountMinor: number,
+  fields: ContributionFields,
 ): Promise<Overdraft | null> {
-  const progress = await findGoalProgress(tx, goalId, now);
-  if (progress === null) throw new RecordDeletedError('savingsGoal', goalId);
-  const storedMinor = (await findRecord(tx, 'goalContribution', id))?.amountMinor ?? 0;
-  const { savedMinor } = progress;
-  return isOverdraft(savedMinor, amountMinor - storedMinor) ? { availableMinor: savedMinor - storedMinor } : null;
+  if ((await findRecord(tx, 'savingsGoal', goalId)) === null) throw new RecordDeletedError('savingsGoal', goalId);
+  const contributions = await listContributions(tx, goalId);
+  const lowestBefore = getLowestBalance(contributions);
+  const lowestAfter = getLowestBalance([...contributions.filter((contribution) => contribution.id !== id), fields]);
+  // Withdrawals on two offline phones can leave a deficit, so only a change that deepens it is refused.
+  return lowestAfter < lowestBefore ? { availableMinor: lowestAfter - fields.amountMinor } : null;
 }
 
 /** Returns null once saved, or the overdraft that prevented it. */
@@ -57,14 +57,14 @@ export async function saveContribution(
   id: string,
   fields: ContributionFields,
 ): Promise<Overdraft | null> {
-  const overdraft = await findOverdraft(writer, goalId, id, fields.amountMinor);
+  const overdraft = await findOverdraft(writer, goalId, id, fields);
   if (overdraft === null) await writer.save('goalContribution', id, { ...fields, goalId });
   return overdraft;
 }
 
 /** Returns null once deleted, or the overdraft that prevented it. */
 export async function deleteContribution(writer: Writer, goalId: string, id: string): Promise<Overdraft | null> {
-  const overdraft = await findOverdraft(writer, goalId, id, 0);
+  const overdraft = await findOverdraft(writer, goalId, id, { amountMinor: 0, date: writer.now.toISOString() });
   if (overdraft === null) await writer.delete('goalContribution', id);
   return overdraft;
 }

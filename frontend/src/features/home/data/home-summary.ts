@@ -1,4 +1,5 @@
 import { getTimeRange, type Period, splitPeriod } from '@roadtally/domain/time/periods';
+import { listUnmeasuredShiftIds } from '@roadtally/domain/totals/shift-measures';
 import { computeNetMinor } from '@roadtally/domain/totals/totals';
 import { setHours } from 'date-fns/setHours';
 import { isNull, sql } from 'drizzle-orm';
@@ -6,7 +7,7 @@ import { isNull, sql } from 'drizzle-orm';
 import type { Database } from '@/db/database';
 import { transactions } from '@/db/schema/ledger';
 import { shifts } from '@/db/schema/shifts';
-import { getRangeSummary, type RangeSummary, sumTransactionsByRange } from '@/db/totals';
+import { getRangeSummary, type RangeSummary, sumTransactions, sumTransactionsByRange } from '@/db/totals';
 
 const DAY_BUCKET_HOURS = 4;
 
@@ -18,6 +19,8 @@ export interface ChartBucket {
 export interface HomeSummary extends Omit<RangeSummary, 'shifts'> {
   period: Period;
   buckets: ChartBucket[];
+  /** The part of the net that is linked to shifts of unknown distance. */
+  unmeasuredNetMinor: number;
   hasOpenShift: boolean;
   hasAnyRecords: boolean;
 }
@@ -36,6 +39,11 @@ async function hasAnyRecords(db: Database): Promise<boolean> {
   return rows.length > 0;
 }
 
+async function sumLinkedNet(db: Database, period: Period, shiftIds: string[]): Promise<number> {
+  if (shiftIds.length === 0) return 0;
+  return computeNetMinor(await sumTransactions(db, { range: getTimeRange(period), shiftIds }));
+}
+
 export async function readHomeSummary(db: Database, period: Period, now: Date): Promise<HomeSummary> {
   const ranges = splitIntoBuckets(period).map(getTimeRange);
   const [{ shifts: periodShifts, ...summary }, bucketSums] = await Promise.all([
@@ -47,6 +55,7 @@ export async function readHomeSummary(db: Database, period: Period, now: Date): 
     ...summary,
     period,
     buckets: ranges.map(({ startAt }, index) => ({ startAt, netMinor: bucketNets[index] ?? 0 })),
+    unmeasuredNetMinor: await sumLinkedNet(db, period, listUnmeasuredShiftIds(periodShifts)),
     hasOpenShift: periodShifts.some((shift) => shift.status === 'open'),
     hasAnyRecords: summary.totals.transactionCount > 0 || (await hasAnyRecords(db)),
   };

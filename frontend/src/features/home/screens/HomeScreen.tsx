@@ -48,7 +48,9 @@ export function HomeScreen(): ReactNode {
       <SyncNotices />
       <OpenShiftCards />
       <PeriodSwitcher period={period} today={today} onChange={selectPeriod} />
-      <QueryView query={summary}>{({ totals }) => <TotalsCard totals={totals} />}</QueryView>
+      <QueryView query={summary}>
+        {(data) => <TotalsCard totals={data.totals} unmeasuredNetMinor={data.unmeasuredNetMinor} />}
+      </QueryView>
       <ScansToReview />
       <AttentionList />
       {deferredSummary && <PeriodDetails summary={deferredSummary} />}

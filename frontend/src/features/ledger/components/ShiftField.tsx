@@ -1,6 +1,6 @@
 import type { Shift } from '@roadtally/domain/records/shifts';
 import { endOfDay } from 'date-fns/endOfDay';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatPlatformNames } from '@/components/catalog-options';
@@ -39,6 +39,14 @@ export function ShiftField({ date, value, onChange }: ShiftFieldProps): ReactNod
     read: (db) => listCandidateShifts(db, date, value),
     keepsPreviousData: true,
   });
+
+  // A record moved to a day before its shift must not count in that shift's net.
+  const unlinkLaterShift = useEffectEvent((nextDate: string) => {
+    const linkedShift = shifts.data?.find((shift) => shift.id === value);
+    if (linkedShift && new Date(linkedShift.startAt) > endOfDay(nextDate)) onChange(null);
+  });
+  useEffect(() => unlinkLaterShift(date), [date]);
+
   if (!shifts.data?.length) return null;
 
   const options = shifts.data.map((shift) => ({

@@ -1,4 +1,3 @@
-import { parseAmount } from '@roadtally/domain/input/amount';
 import type { ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +12,6 @@ import { TextField } from '@/components/TextField';
 import { LimitImpactLine } from '@/features/limits';
 import { FormField } from '@/forms/FormField';
 import { useCatalog } from '@/hooks/use-catalog';
-import { useFormat } from '@/i18n/use-format';
 
 import type { TransactionFormOutput, TransactionFormValues } from '../data/transaction-form';
 import { ShiftField } from './ShiftField';
@@ -28,15 +26,7 @@ interface TransactionFieldsProps {
 /** A separate component, so that typing the amount does not re-render every field. */
 function TypedExpenseImpact({ control, transactionId }: TransactionFieldsProps): ReactNode {
   const [amount, categoryId, date] = useWatch({ control, name: ['amount', 'categoryId', 'date'] });
-  const parsedAmount = parseAmount(amount, useFormat());
-  return (
-    <LimitImpactLine
-      transactionId={transactionId}
-      amountMinor={parsedAmount.ok ? parsedAmount.value : null}
-      categoryId={categoryId}
-      date={date}
-    />
-  );
+  return <LimitImpactLine transactionId={transactionId} amount={amount} categoryId={categoryId} date={date} />;
 }
 
 export function TransactionFields({

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { requestConfirmation } from '@/components/ConfirmationHost';
 import { showToast } from '@/components/ToastHost';
-import { deleteTransaction } from '@/db/transactions';
+import { deleteTransaction, listLinkedMaintenance } from '@/db/transactions';
 import { type ActionState, useAction } from '@/hooks/use-action';
 import { useFormat } from '@/i18n/use-format';
 import { useAccount } from '@/session/account';
@@ -15,9 +15,10 @@ export function useDeleteTransaction(onDeleted?: () => void): ActionState<Transa
   const { store } = useAccount();
 
   return useAction(async ({ id, type, amountMinor, date }: Transaction) => {
+    const isServiceCost = (await listLinkedMaintenance(store.db, id)).length > 0;
     const isConfirmed = await requestConfirmation({
       title: t(`ledger.editor.${type}.deleteTitle`),
-      message: t('ledger.editor.deleteMessage', {
+      message: t(isServiceCost ? 'ledger.editor.deleteServiceCostMessage' : 'ledger.editor.deleteMessage', {
         amount: format.formatMoney(amountMinor),
         date: format.formatDate(date),
       }),

@@ -101,7 +101,11 @@ export function TransactionEditorScreen({ route: { params } }: ScreenProps<'Tran
   const editorProps = useInitialData(async (db): Promise<TransactionEditorProps | null> => {
     if ('transactionId' in params) {
       const transaction = await findRecord(db, 'transaction', params.transactionId);
-      return transaction && { transaction, defaultValues: getTransactionFormValues(transaction, format) };
+      if (transaction === null) return null;
+      // Preselects the choice that appears if the user switches the type.
+      const { platformId, categoryId } = await getNewTransactionValues(db, catalog, { type: transaction.type });
+      const hiddenChoice = transaction.type === 'income' ? { categoryId } : { platformId };
+      return { transaction, defaultValues: { ...getTransactionFormValues(transaction, format), ...hiddenChoice } };
     }
     const shift = await findRecord(db, 'shift', params.shiftId);
     return {

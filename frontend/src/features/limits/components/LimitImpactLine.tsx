@@ -1,3 +1,4 @@
+import { parseAmount } from '@roadtally/domain/input/amount';
 import { isInPeriod } from '@roadtally/domain/time/periods';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,8 +18,8 @@ import { type LimitImpact, listLimitBaselines, listLimitImpacts } from '../data/
 
 interface LimitImpactLineProps {
   transactionId: string;
-  /** Null while the amount is empty or invalid. */
-  amountMinor: number | null;
+  /** The text of the amount field. */
+  amount: string;
   categoryId: string | null;
   date: string;
 }
@@ -28,7 +29,7 @@ function getImpactColor(impact: LimitImpact | undefined): ColorName {
 }
 
 /** Shows what an unsaved expense leaves of each limit it touches. Typing the amount runs no query. */
-export function LimitImpactLine({ transactionId, amountMinor, categoryId, date }: LimitImpactLineProps): ReactNode {
+export function LimitImpactLine({ transactionId, amount, categoryId, date }: LimitImpactLineProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const catalog = useCatalog();
@@ -39,6 +40,8 @@ export function LimitImpactLine({ transactionId, amountMinor, categoryId, date }
     read: (db) => listLimitBaselines(db, transactionId, new Date(date), today),
     keepsPreviousData: true,
   });
+  const parsedAmount = parseAmount(amount, format);
+  const amountMinor = parsedAmount.ok ? parsedAmount.value : null;
   const impacts = listLimitImpacts(baselines.data ?? [], categoryId, amountMinor ?? 0);
   if (impacts.length === 0) return null;
 

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ProgressBar } from '@/components/ProgressBar';
@@ -24,6 +25,17 @@ export function StepLayout({ step, onContinue, onBack, isBusy, error, children }
   const { t } = useTranslation();
   const stepNumber = STEPS.indexOf(step) + 1;
   const progressLabel = t('onboarding.step', { number: String(stepNumber), total: String(STEPS.length) });
+
+  // The steps are not routes, so Android's back button would otherwise leave the app.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || onBack === undefined) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+
   return (
     <Screen
       variant="root"

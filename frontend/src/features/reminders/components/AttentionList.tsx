@@ -9,6 +9,7 @@ import { Section } from '@/components/Section';
 import { listRecords } from '@/db/records';
 import { useToday } from '@/hooks/use-clock';
 import { useLocalValue } from '@/hooks/use-local-value';
+import { useOpenShifts } from '@/hooks/use-open-shifts';
 import { useGoalProgress, useLimitStatuses } from '@/hooks/use-planning';
 import { useStoreQuery } from '@/hooks/use-store-query';
 
@@ -44,13 +45,16 @@ export function AttentionList(): ReactNode {
       topics: ['documentRecord'],
       read: (db) => listRecords(db, 'documentRecord'),
     }).data ?? [];
+  const openShifts = useOpenShifts() ?? [];
   const permission = useNotificationPermission();
   const hasShownPrompt = useLocalValue(hasShownPermissionPrompt);
 
   const items = listAttentionItems({ limits, goals, documents }, today);
-  // On a new phone the records arrive by sync, so no save has asked for the permission.
+  // Starting a shift does not ask for the permission, and neither do records that arrive by sync.
   const needsPrompt =
-    permission === 'requestable' && hasShownPrompt === false && limits.length + goals.length + documents.length > 0;
+    permission === 'requestable' &&
+    hasShownPrompt === false &&
+    [limits, goals, documents, openShifts].some((records) => records.length > 0);
   if (items.length === 0 && !needsPrompt) return null;
 
   const toggle = {

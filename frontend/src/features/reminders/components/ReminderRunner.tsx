@@ -23,14 +23,17 @@ function useReconciler(): void {
   const permission = useNotificationPermission();
   const todayTime = useToday().getTime();
   const taskRef = useRef<RetryingTask>(null);
+  const hasReconciledRef = useRef(false);
 
-  const reconcile = useEffectEvent((signal: AbortSignal) =>
-    reconcileNotifications({ store, notifications, catalog, format, signal }).catch((error: unknown) => {
+  const reconcile = useEffectEvent(async (signal: AbortSignal) => {
+    const options = { store, notifications, catalog, format, signal, reschedulesAll: !hasReconciledRef.current };
+    await reconcileNotifications(options).catch((error: unknown) => {
       // Sign-out closes the store during a run, which is not a fault.
       if (!signal.aborted) console.error(error);
       throw error;
-    }),
-  );
+    });
+    hasReconciledRef.current = true;
+  });
 
   useEffect(() => {
     const task = createRetryingTask((signal) => reconcile(signal));

@@ -30,6 +30,8 @@ export const RECONCILER_TOPICS: Topic[] = [
 interface ReconcilerOptions extends TextContext {
   store: Store;
   notifications: Notifications;
+  /** For the first run of a process: after a force stop, Android lists requests whose alarms it has cleared. */
+  reschedulesAll?: boolean;
   /** Aborted at sign-out, after which nothing more is scheduled. */
   signal?: AbortSignal;
 }
@@ -57,7 +59,7 @@ async function claimReminders(writer: Writer, firstRunAt: Date): Promise<Reminde
 }
 
 async function applyRequests(
-  { notifications, signal }: ReconcilerOptions,
+  { notifications, reschedulesAll, signal }: ReconcilerOptions,
   pending: PendingNotification[],
   requests: NotificationRequest[],
 ): Promise<void> {
@@ -70,7 +72,7 @@ async function applyRequests(
     if (signal?.aborted) return;
     // Replacing an unchanged weekly request could skip a delivery that Android is delaying.
     const isUnchanged = pending.some(({ id, fingerprint }) => id === request.id && fingerprint === request.fingerprint);
-    if (!isUnchanged) await notifications.schedule(request);
+    if (reschedulesAll || !isUnchanged) await notifications.schedule(request);
   }
 }
 

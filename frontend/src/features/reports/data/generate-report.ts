@@ -4,7 +4,7 @@ import { createSnapshot, serializeSnapshot } from '@roadtally/domain/reports/sna
 import { createVerifyCode, VERIFY_CODE_LENGTH } from '@roadtally/domain/reports/verify-code';
 import { getTimeRange } from '@roadtally/domain/time/periods';
 
-import { enqueueUpload, getRecordFileName } from '@/db/record-files';
+import { enqueueUpload, importRecordFile } from '@/db/record-files';
 import type { Store } from '@/db/store';
 import type { FileDirectory, Files } from '@/device/files';
 import type { Printer } from '@/device/printer';
@@ -46,20 +46,15 @@ export async function generateReport(environment: ReportEnvironment, selection: 
   };
 
   const id = environment.createId();
-  const fileName = getRecordFileName('report', id);
   const temporaryUri = await printer.printToFile(
     renderReportHtml({ ...content, verifyCode, accountEmail, timeZone }, format),
   );
-  try {
-    await directory.importFile(temporaryUri, fileName);
-    return await store.write(async (writer) => {
+  const saveReport = (): Promise<Report> =>
+    store.write(async (writer) => {
       await enqueueUpload(writer, 'report', id);
       return writer.save('report', id, fields);
     });
-  } catch (error) {
-    await directory.removeFile(fileName);
-    throw error;
-  } finally {
-    await files.removeTemporaryFile(temporaryUri);
-  }
+  return importRecordFile(directory, temporaryUri, 'report', id, saveReport).finally(() =>
+    files.removeTemporaryFile(temporaryUri),
+  );
 }

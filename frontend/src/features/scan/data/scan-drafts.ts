@@ -80,7 +80,12 @@ export async function createDraft(
     store.write(async (writer) => {
       await writer.tx
         .insert(scanDrafts)
-        .values({ ...columns, status: 'pending', capturedAt: writer.now.toISOString(), edits: replacedDraft?.edits });
+        .values({
+          ...columns,
+          status: 'pending',
+          capturedAt: writer.now.toISOString(),
+          edits: replacedDraft?.kind === columns.kind ? replacedDraft.edits : null,
+        });
       writer.markChanged('scanDraft');
     }),
   );

@@ -9,7 +9,10 @@ import { createRetryingTask, type RetryingTask } from '@/sync/retrying-task';
 import { listDrafts, type ScanDraft, updateDraft } from './scan-drafts';
 
 type QueueAccount = Pick<Account, 'store' | 'directory' | 'extraction'>;
-type Outcome = Pick<ScanDraft, 'status' | 'failure'> & Partial<Pick<ScanDraft, 'fields'>>;
+type Outcome = Pick<ScanDraft, 'status' | 'failure'> & Partial<Pick<ScanDraft, 'fields' | 'errorCount'>>;
+
+// The reader restarts after a crash, but a photo that keeps crashing it must not block the queue.
+const MAX_SERVER_ERRORS = 3;
 
 const UNREADABLE: Outcome = { status: 'failed', failure: 'unreadable' };
 const UNAVAILABLE: Outcome = { status: 'failed', failure: 'unavailable' };
@@ -24,10 +27,13 @@ const OUTCOMES_BY_ERROR_CODE: Partial<Record<string, Outcome>> = {
   too_large: UNREADABLE,
 };
 
-function classifyError(error: unknown): Outcome {
+function classifyError(error: unknown, draft: ScanDraft): Outcome {
   if (error instanceof ConnectionError) return { status: 'pending', failure: 'offline' };
-  if (error instanceof ApiError) return OUTCOMES_BY_ERROR_CODE[error.code] ?? UNAVAILABLE;
-  return UNAVAILABLE;
+  if (!(error instanceof ApiError)) return UNAVAILABLE;
+  const knownOutcome = OUTCOMES_BY_ERROR_CODE[error.code];
+  if (knownOutcome !== undefined) return knownOutcome;
+  const errorCount = draft.errorCount + 1;
+  return errorCount < MAX_SERVER_ERRORS ? { status: 'pending', failure: 'busy', errorCount } : UNAVAILABLE;
 }
 
 async function extractDraft(
@@ -59,11 +65,15 @@ export async function extractPendingDrafts(
     const [draft] = pendingDrafts;
     if (draft === undefined) return;
 
-    const outcome = await extractDraft(account, money, draft, signal).catch(classifyError);
+    const outcome = await extractDraft(account, money, draft, signal).catch((error: unknown) =>
+      classifyError(error, draft),
+    );
     if (signal?.aborted) return;
     const isTemporaryFailure = outcome.status === 'pending';
     await store.write(async (writer) => {
-      for (const { id } of isTemporaryFailure ? pendingDrafts : [draft]) await updateDraft(writer, id, outcome);
+      await updateDraft(writer, draft.id, outcome);
+      if (!isTemporaryFailure) return;
+      for (const { id } of pendingDrafts) await updateDraft(writer, id, { failure: outcome.failure });
     });
     if (isTemporaryFailure) throw new Error(`Extraction of draft ${draft.id} is deferred: ${outcome.failure}`);
   }

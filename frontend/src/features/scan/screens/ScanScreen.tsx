@@ -18,8 +18,7 @@ export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>): ReactNod
   const { t } = useTranslation();
   const createDraft = useCreateDraft();
   const { odometerRequest, replacedDraft } = route.params ?? {};
-  const fixedKind = odometerRequest === undefined ? replacedDraft?.kind : 'odometer';
-  const [kind, setKind] = useState<ScanKind>(fixedKind ?? 'receipt');
+  const [kind, setKind] = useState<ScanKind>(odometerRequest ? 'odometer' : (replacedDraft?.kind ?? 'receipt'));
   const kindOptions = SCAN_KINDS.map((value) => ({
     value,
     label: t(`scan.kinds.${value}.name`),
@@ -36,7 +35,7 @@ export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>): ReactNod
 
   return (
     <Screen title={t('scan.title')} footer={<PhotoSourceButtons isPrimary recoveryKind={kind} onPick={openReview} />}>
-      {fixedKind === undefined ? (
+      {odometerRequest === undefined ? (
         <>
           <Stack gap="xs">
             <Text variant="heading" role="heading">

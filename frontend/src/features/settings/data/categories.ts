@@ -43,6 +43,7 @@ async function moveExpenses(writer: Writer, sourceId: string, targetId: string):
   const target = await findRecord(writer.tx, 'category', targetId);
   if (target === null) throw new RecordDeletedError('category', targetId);
   await writer.updateWhere('transaction', eq(transactions.categoryId, sourceId), { categoryId: targetId });
+  await writer.update('category', sourceId, { replacementId: targetId });
 }
 
 /** Also deletes the category's limits. `replacementId` is null only for a category without expenses. */

@@ -1,24 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { deleteAccount } from '@/api/auth-api';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { requestConfirmation } from '@/components/ConfirmationHost';
 import { Icon } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/ToastHost';
 import { useIsPro } from '@/features/subscription';
-import { useAction } from '@/hooks/use-action';
 import type { ScreenProps } from '@/navigation/routes';
-import { useAccount } from '@/session/account';
-import { useServices } from '@/session/services';
-import { signOut } from '@/session/sign-out';
 import { useUser } from '@/session/use-user';
+
+import { useDeleteAccount } from '../hooks/use-delete-account';
 
 const REMOVED_ITEMS = [
   { name: 'ledger', icon: 'receipt-outline' },
@@ -29,23 +24,9 @@ const REMOVED_ITEMS = [
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
   const { t } = useTranslation();
-  const services = useServices();
-  const account = useAccount();
   const { email } = useUser();
   const isPro = useIsPro();
-
-  const deletion = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('settings.deleteAccount.confirmTitle'),
-      message: t('settings.deleteAccount.confirmMessage', { email }),
-      confirmLabel: t('settings.deleteAccount.confirm'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await deleteAccount(account.api);
-    await signOut(services, account, { discardUnsynced: true });
-    showToast(t('settings.deleteAccount.deleted'));
-  }, 'inline');
+  const deletion = useDeleteAccount();
 
   return (
     <Screen

@@ -1,6 +1,6 @@
 import { parseReading } from '@roadtally/domain/input/reading';
 import type { Shift } from '@roadtally/domain/records/shifts';
-import { getEnteredDistance } from '@roadtally/domain/shifts/rules';
+import { getEnteredDistance, isEndBelowStart, isLongDistance } from '@roadtally/domain/shifts/rules';
 import { type ReactNode, useState } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,9 @@ export function EndReadingFields({ control, shift, autoFocus }: EndReadingFields
   const [startOdometer = null, endOdometer = null] = useWatch({ control, name: ['startOdometer', 'endOdometer'] })
     .map((text) => parseReading(text, locale))
     .map((result) => (result.ok ? result.value : null));
-  const distance = getEnteredDistance({ startOdometer, endOdometer, manualDistance: null });
+  const readings = { startOdometer, endOdometer, manualDistance: null };
+  const distance = getEnteredDistance(readings);
+  const isLong = isLongDistance(readings);
 
   return (
     <>
@@ -49,12 +51,12 @@ export function EndReadingFields({ control, shift, autoFocus }: EndReadingFields
           >
             {distance !== null && distance >= 0 && (
               <Banner
-                tone="positive"
+                tone={isLong ? 'warning' : 'positive'}
                 icon="speedometer-outline"
                 message={t('shifts.distanceSoFar', { distance: formatReading(distance, unit) })}
               />
             )}
-            {distance !== null && distance < 0 && field.error !== undefined && !isFixingStart && (
+            {(isLong || (isEndBelowStart(readings) && field.error !== undefined)) && !isFixingStart && (
               <Button
                 variant="secondary"
                 size="small"

@@ -1,3 +1,4 @@
+import { min } from 'date-fns/min';
 import { type ReactNode, useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +23,7 @@ export function ShiftTimeFields({ form, isNewShift }: ShiftTimeFieldsProps): Rea
   function moveEndWithStart(nextStartAt: string): void {
     if (isEndChosen || endAt === null) return;
     const durationMs = Date.parse(endAt) - Date.parse(startAt);
-    form.setValue('endAt', new Date(Date.parse(nextStartAt) + durationMs).toISOString());
+    form.setValue('endAt', min([new Date(), Date.parse(nextStartAt) + durationMs]).toISOString());
   }
 
   return (

@@ -1,11 +1,11 @@
-import { formatReadingInput } from '@roadtally/domain/input/reading';
+import { formatReadingInput, parseReading } from '@roadtally/domain/input/reading';
 import type { DistanceUnit } from '@roadtally/domain/records/fields';
 import type { Vehicle } from '@roadtally/domain/records/vehicles';
 import { type ReactNode, useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getCurrentOdometer, ODOMETER_TOPICS } from '@/db/odometer';
+import { findLatestReading, ODOMETER_TOPICS } from '@/db/odometer';
 import { FormField } from '@/forms/FormField';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { useFormat } from '@/i18n/use-format';
@@ -22,23 +22,28 @@ interface StartReadingFieldProps {
 export function StartReadingField({ form, vehicle, unit }: StartReadingFieldProps): ReactNode {
   const { t } = useTranslation();
   const { locale, formatReading } = useFormat();
-  const lastOdometer =
-    useStoreQuery({
-      key: ['currentOdometer', vehicle, unit],
-      topics: ODOMETER_TOPICS,
-      read: (db) => getCurrentOdometer(db, vehicle, unit),
-    }).data ?? null;
+  const latest = useStoreQuery({
+    key: ['latestReading', vehicle, unit],
+    topics: ODOMETER_TOPICS,
+    read: (db) => findLatestReading(db, vehicle, unit),
+  }).data;
+  const lastOdometer = latest?.reading ?? null;
+  // Starting from an outdated reading would count the distance of the later shift twice.
+  const offeredReading = latest?.isOutdated ? null : lastOdometer;
+  const reading = formatReading(lastOdometer, unit);
 
-  // Offers the vehicle's last reading, unless the user has typed or scanned one.
   useEffect(() => {
     if (!form.getFieldState('startOdometer').isDirty)
-      form.resetField('startOdometer', { defaultValue: formatReadingInput(lastOdometer, locale) });
-  }, [form, lastOdometer, locale]);
+      form.resetField('startOdometer', { defaultValue: formatReadingInput(offeredReading, locale) });
+  }, [form, offeredReading, locale]);
 
-  const hint =
-    lastOdometer === null
-      ? t('shifts.noOdometerHint')
-      : t('shifts.lastReadingHint', { reading: formatReading(lastOdometer, unit) });
+  function getWarning(text: string): string | undefined {
+    const typed = parseReading(text, locale);
+    if (!typed.ok) return latest?.isOutdated ? t('shifts.outdatedReading', { reading }) : undefined;
+    return typed.value < Math.floor(lastOdometer ?? 0) ? t('shifts.belowLastReading', { reading }) : undefined;
+  }
+
+  const hint = latest === null ? t('shifts.noOdometerHint') : latest && t('shifts.lastReadingHint', { reading });
   return (
     <FormField control={form.control} name="startOdometer">
       {(field) => (
@@ -47,6 +52,7 @@ export function StartReadingField({ form, vehicle, unit }: StartReadingFieldProp
           label={t('shifts.startReading')}
           unit={unit}
           hint={hint}
+          warning={getWarning(field.value)}
           lastOdometer={lastOdometer}
         />
       )}

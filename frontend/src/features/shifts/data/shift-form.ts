@@ -1,9 +1,9 @@
 import { formatReadingInput } from '@roadtally/domain/input/reading';
 import type { Shift } from '@roadtally/domain/records/shifts';
-import { isEndBelowStart, type ShiftReadings } from '@roadtally/domain/shifts/rules';
+import { isEndBelowStart, isFutureShiftTime, type ShiftReadings } from '@roadtally/domain/shifts/rules';
 import { z } from 'zod';
 
-import { allowBlank, createReadingSchema, createRecordDateSchema } from '@/forms/field-schemas';
+import { allowBlank, createReadingSchema } from '@/forms/field-schemas';
 import type { Format } from '@/i18n/format';
 import { i18n } from '@/i18n/i18n';
 
@@ -14,15 +14,18 @@ export type ShiftFormValues = SharedFields & Record<keyof ShiftReadings, string>
 /** One set of rules for the start, end and edit forms; each shows a subset of the fields. */
 export function createShiftFormSchema(
   format: Format,
-  { requiresPlatform }: { requiresPlatform: boolean },
+  { requiresPlatform, storedShift }: { requiresPlatform: boolean; storedShift?: Shift },
 ): z.ZodType<ShiftFormOutput, ShiftFormValues> {
   const reading = allowBlank(createReadingSchema(format.locale));
+  const shiftTime = z
+    .string()
+    .refine((instant) => !isFutureShiftTime(instant, storedShift, new Date()), i18n.t('shifts.futureTime'));
   return z
     .object({
       platformIds: z.array(z.string()).min(requiresPlatform ? 1 : 0, i18n.t('shifts.platformRequired')),
       vehicleId: z.string().nullable(),
-      startAt: createRecordDateSchema(),
-      endAt: createRecordDateSchema().nullable(),
+      startAt: shiftTime,
+      endAt: shiftTime.nullable(),
       startOdometer: reading,
       endOdometer: reading,
       manualDistance: reading,

@@ -49,13 +49,16 @@ export async function switchToOdometer(writer: Writer, id: string, currentReadin
   await writer.update('shift', id, { startOdometer: deriveStartReading(currentReading, gpsDistanceM, odometerUnit) });
 }
 
-/** Linked transactions that had the shift's previous vehicle move to the new one. */
+/** Linked transactions that took their vehicle or date from the shift follow its changes. */
 export async function updateShift(writer: Writer, id: string, fields: Partial<FieldsOf<'shift'>>): Promise<void> {
   const previous = await findRecord(writer.tx, 'shift', id);
-  const { vehicleId } = await writer.update('shift', id, fields);
+  const shift = await writer.update('shift', id, fields);
+  const previousIncomeDate = previous && getShiftIncomeDate(previous, writer.now);
   for (const transaction of await listRecords(writer.tx, 'transaction', eq(transactions.shiftId, id))) {
-    if (transaction.vehicleId === previous?.vehicleId)
-      await writer.update('transaction', transaction.id, { vehicleId });
+    await writer.update('transaction', transaction.id, {
+      vehicleId: transaction.vehicleId === previous?.vehicleId ? shift.vehicleId : transaction.vehicleId,
+      date: transaction.date === previousIncomeDate ? getShiftIncomeDate(shift, writer.now) : transaction.date,
+    });
   }
 }
 

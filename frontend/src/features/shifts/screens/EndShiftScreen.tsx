@@ -35,7 +35,7 @@ function EndShiftForm({ shift, isRecordedHere }: { shift: Shift; isRecordedHere:
   const isLong = isLongShift(shift, defaultEnd);
 
   const { control, submit, isSubmitting, errorMessage } = useEditorForm({
-    schema: createShiftFormSchema(format, { requiresPlatform: false }),
+    schema: createShiftFormSchema(format, { requiresPlatform: false, storedShift: shift }),
     defaultValues: getShiftFormValues({ ...shift, endAt: defaultEndAt }, format.locale),
     onSubmit: async (values, close) => {
       if (!(await confirmUnusualShift(values, shift.odometerUnit))) return;

@@ -56,7 +56,10 @@ function ShiftEditor({ defaultValues, shift }: ShiftEditorProps): ReactNode {
   }
 
   const { form, control, submit, isSubmitting, errorMessage } = useEditorForm({
-    schema: createShiftFormSchema(format, { requiresPlatform: getPlatformOptions(catalog).length > 0 }),
+    schema: createShiftFormSchema(format, {
+      requiresPlatform: getPlatformOptions(catalog).length > 0,
+      storedShift: shift,
+    }),
     defaultValues,
     onSubmit: async (values, close) => {
       const { platformIds, vehicleId, startAt, startOdometer } = values;

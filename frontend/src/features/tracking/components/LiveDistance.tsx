@@ -13,7 +13,7 @@ import { useSignalStatus } from '../hooks/use-signal-status';
 /** The distance so far and the GPS signal. Renders nothing unless this phone is recording `shift`. */
 export function LiveDistance({ shift }: { shift: Shift }): ReactNode {
   const { t } = useTranslation();
-  const { formatDistance } = useFormat();
+  const { formatDistance, formatDuration } = useFormat();
   const liveRoute = useLiveRoute(shift.id);
   const signalStatus = useSignalStatus(shift);
   if (!liveRoute || signalStatus === null) return null;
@@ -27,6 +27,11 @@ export function LiveDistance({ shift }: { shift: Shift }): ReactNode {
         <Text variant="caption" color="secondary">
           {t(`tracking.signal.${signalStatus}`)}
         </Text>
+        {liveRoute.gapMs > 0 && (
+          <Text variant="label" color="warning">
+            {t('tracking.gap', { duration: formatDuration(liveRoute.gapMs) })}
+          </Text>
+        )}
       </Stack>
     </Row>
   );

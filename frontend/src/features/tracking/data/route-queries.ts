@@ -10,6 +10,7 @@ import { routePoints } from '@/db/schema/tracking';
 export interface LiveRoute {
   gpsDistanceM: number;
   pointCount: number;
+  gapMs: number;
   lastFixTime: number | null;
 }
 
@@ -17,8 +18,13 @@ export interface LiveRoute {
 export async function findLiveRoute(db: Database, shiftId: string): Promise<LiveRoute | null> {
   if ((await recordingShiftId.read(db)) !== shiftId) return null;
   const state = await recordingState.read(db);
-  if (state === null) return { gpsDistanceM: 0, pointCount: 0, lastFixTime: null };
-  return { gpsDistanceM: Math.round(state.distanceM), pointCount: state.pointCount, lastFixTime: state.lastFix.t };
+  if (state === null) return { gpsDistanceM: 0, pointCount: 0, gapMs: 0, lastFixTime: null };
+  return {
+    gpsDistanceM: Math.round(state.distanceM),
+    pointCount: state.pointCount,
+    gapMs: state.gapMs,
+    lastFixTime: state.lastFix.t,
+  };
 }
 
 /** Returns the saved polyline or, while recording, one of every `stride` points. Empty without a route. */

@@ -1,5 +1,6 @@
 import type { Vehicle } from '@roadtally/domain/records/vehicles';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -10,9 +11,11 @@ import { Screen } from '@/components/Screen';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/ToastHost';
 import { findRecord } from '@/db/records';
+import { LimitImpactLine } from '@/features/limits';
 import { PhotoField, writeWithPhoto } from '@/features/photos';
 import { FormField } from '@/forms/FormField';
 import { useEditorForm, useRecordId } from '@/forms/use-editor-form';
+import { useCatalog } from '@/hooks/use-catalog';
 import { useInitialData } from '@/hooks/use-store-query';
 import { useFormat } from '@/i18n/use-format';
 import type { ScreenProps } from '@/navigation/routes';
@@ -31,9 +34,10 @@ interface MaintenanceEditorProps {
   vehicle: Vehicle;
   defaultValues: MaintenanceFormValues;
   maintenanceId?: string;
+  expenseId?: string | null;
 }
 
-function MaintenanceEditor({ vehicle, defaultValues, maintenanceId }: MaintenanceEditorProps): ReactNode {
+function MaintenanceEditor({ vehicle, defaultValues, maintenanceId, expenseId }: MaintenanceEditorProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const account = useAccount();
@@ -50,6 +54,9 @@ function MaintenanceEditor({ vehicle, defaultValues, maintenanceId }: Maintenanc
       close();
     },
   });
+
+  const [cost, date] = useWatch({ control, name: ['cost', 'date'] });
+  const category = useCatalog().categories.find(({ kind }) => kind === 'maintenance');
 
   return (
     <Screen
@@ -70,6 +77,7 @@ function MaintenanceEditor({ vehicle, defaultValues, maintenanceId }: Maintenanc
       <FormField control={control} name="cost">
         {(field) => <AmountField {...field} label={t('maintenance.cost')} hint={t('maintenance.costHint')} />}
       </FormField>
+      <LimitImpactLine transactionId={expenseId ?? id} amount={cost} categoryId={category?.id ?? null} date={date} />
       <FormField control={control} name="date">
         {(field) => <DateTimeField {...field} label={t('terms.dateTime')} />}
       </FormField>
@@ -103,7 +111,12 @@ export function MaintenanceEditorScreen({ route: { params } }: ScreenProps<'Main
     const details = await findMaintenanceDetails(db, params.maintenanceId);
     if (details === null) return null;
     const { vehicle, record } = details;
-    return { vehicle, maintenanceId: record.id, defaultValues: getMaintenanceFormValues(record, format) };
+    return {
+      vehicle,
+      maintenanceId: record.id,
+      expenseId: record.transactionId,
+      defaultValues: getMaintenanceFormValues(record, format),
+    };
   });
 
   return (
