@@ -7,6 +7,7 @@ import { registerTrackingTask } from '@/features/tracking';
 import type { AppOptions, Services } from '@/session/services';
 import { createSessionManager } from '@/session/session-manager';
 import { createStoreRegistry } from '@/session/store-registry';
+import { ThemeProvider } from '@/theme/ThemeProvider';
 
 import { App } from './App';
 
@@ -22,6 +23,10 @@ export function createApp(options: AppOptions): ComponentType {
   void preventAutoHideAsync();
 
   return function Root() {
-    return <App services={services} />;
+    return (
+      <ThemeProvider>
+        <App services={services} />
+      </ThemeProvider>
+    );
   };
 }

@@ -6,12 +6,27 @@ import type { Account } from '@/session/account';
 
 // Refetching every screen after every page would slow a long pull down.
 const PULL_REFETCH_INTERVAL_MS = 3000;
+const HIDDEN_REFETCH_DELAY_MS = 200;
 
-async function invalidateTopics(queryClient: QueryClient, topics: Topic[]): Promise<void> {
-  const predicate = (query: Query): boolean => query.meta?.topics.some((topic) => topics.includes(topic)) ?? false;
+async function refetchQueries(queryClient: QueryClient, queries: Query[]): Promise<void> {
+  const predicate = (query: Query): boolean => queries.includes(query);
   // Invalidation alone would reuse a first fetch that started before the write.
   await queryClient.cancelQueries({ predicate });
   await queryClient.invalidateQueries({ predicate });
+}
+
+function invalidateTopics(queryClient: QueryClient, topics: Topic[]): void {
+  const queries = queryClient
+    .getQueryCache()
+    .getAll()
+    .filter(({ meta }) => meta?.topics.some((topic) => topics.includes(topic)));
+  const hiddenQueries = queries.filter(({ meta }) => meta?.isVisible?.() === false);
+  void refetchQueries(
+    queryClient,
+    queries.filter((query) => !hiddenQueries.includes(query)),
+  );
+  if (hiddenQueries.length > 0)
+    setTimeout(() => void refetchQueries(queryClient, hiddenQueries), HIDDEN_REFETCH_DELAY_MS);
 }
 
 /** Refetches the queries that each write affects. Returns the function that stops it. */
@@ -22,7 +37,7 @@ export function startQueryInvalidation({ store, sync }: Account, queryClient: Qu
   function flushDeferredTopics(): void {
     clearTimeout(timer);
     timer = undefined;
-    void invalidateTopics(queryClient, [...deferredTopics]);
+    invalidateTopics(queryClient, [...deferredTopics]);
     deferredTopics.clear();
   }
 
@@ -34,7 +49,7 @@ export function startQueryInvalidation({ store, sync }: Account, queryClient: Qu
       else immediateTopics.push(topic);
     }
     if (deferredTopics.size > 0) timer ??= setTimeout(flushDeferredTopics, PULL_REFETCH_INTERVAL_MS);
-    void invalidateTopics(queryClient, immediateTopics);
+    invalidateTopics(queryClient, immediateTopics);
   });
   const unsubscribeStatus = sync.status.subscribe(({ progress }) => progress === null && flushDeferredTopics());
 

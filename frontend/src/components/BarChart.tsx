@@ -1,7 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { BarChart as GiftedBarChart } from 'react-native-gifted-charts';
 
+import { useMeasuredWidth } from '@/hooks/use-measured-width';
 import type { ColorName } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
 import { createStyles, useColors } from '@/theme/use-theme';
@@ -31,7 +32,7 @@ interface BarChartProps {
 export function BarChart({ bars, description, onPressBar }: BarChartProps): ReactNode {
   const colors = useColors();
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
+  const [width, measureWidth] = useMeasuredWidth();
   const slotWidth = width / bars.length;
   const barWidth = Math.min(slotWidth * 0.66, MAX_BAR_WIDTH);
   const values = bars.map((bar) => bar.value);
@@ -47,12 +48,7 @@ export function BarChart({ bars, description, onPressBar }: BarChartProps): Reac
   };
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={description}
-      onLayout={(event) => event.nativeEvent.layout.width > 0 && setWidth(event.nativeEvent.layout.width)}
-    >
+    <View accessible role="img" aria-label={description} onLayout={measureWidth}>
       <View aria-hidden style={styles.plot}>
         {width > 0 && (
           <GiftedBarChart

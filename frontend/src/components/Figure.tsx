@@ -1,6 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useMeasuredWidth } from '@/hooks/use-measured-width';
 import { TEXT_VARIANTS } from '@/theme/typography';
 
 import { MAX_FONT_SCALE, Text, type TextProps } from './Text';
@@ -15,10 +16,10 @@ interface FigureProps extends Omit<TextProps, 'children'> {
 /** A number on one line that shrinks to fit, because a wrapped or truncated amount misleads. */
 export function Figure({ children, variant = 'figure', ...props }: FigureProps): ReactNode {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const [width, setWidth] = useState(0);
+  const [width, measureWidth] = useMeasuredWidth();
   const fittingSize = width === 0 ? Infinity : width / (children.length * CHARACTER_WIDTH_EM * fontScale);
   return (
-    <View style={{ alignSelf: 'stretch' }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View style={{ alignSelf: 'stretch' }} onLayout={measureWidth}>
       <Text
         variant={variant}
         numberOfLines={1}

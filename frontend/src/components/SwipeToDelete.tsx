@@ -36,9 +36,11 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
 
   return (
     <View>
-      <View style={styles.background}>
-        <Icon name="trash-outline" size={22} color="onFill" />
-      </View>
+      {isSwiping && (
+        <View style={styles.background}>
+          <Icon name="trash-outline" size={22} color="onFill" />
+        </View>
+      )}
       <GestureDetector gesture={pan} touchAction="pan-y">
         <Animated.View style={rowStyle}>{children(isSwiping)}</Animated.View>
       </GestureDetector>

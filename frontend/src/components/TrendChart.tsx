@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
+import { useMeasuredWidth } from '@/hooks/use-measured-width';
 import { useFormat } from '@/i18n/use-format';
 import { type Tone, TONES } from '@/theme/colors';
 import { useColors } from '@/theme/use-theme';
@@ -47,7 +48,7 @@ export function TrendChart({ description, tone, startDate, ...series }: TrendCha
   const { actual, forecast, reference, dayCount } = series;
   const colors = useColors();
   const { formatDate, formatMoney } = useFormat();
-  const [width, setWidth] = useState(0);
+  const [width, measureWidth] = useMeasuredWidth();
   const [touchedX, setTouchedX] = useState(Infinity);
   const color = colors[TONES[tone].fill];
 
@@ -69,7 +70,7 @@ export function TrendChart({ description, tone, startDate, ...series }: TrendCha
       <View
         // Touches must target this view, so that `locationX` is relative to it.
         style={styles.plot}
-        onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
+        onLayout={measureWidth}
         onStartShouldSetResponder={() => true}
         onResponderGrant={selectDay}
         onResponderMove={selectDay}

@@ -1,26 +1,24 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
+import { FlatList, type FlatListProps, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
 import { useLayout } from '@/theme/use-theme';
 
-// By default the list keeps its scroll anchor, which would hide a row inserted at the top.
-const NO_SCROLL_ANCHOR = { disabled: true };
+// A little more than a row's height, because the header and the tab bar take part of the screen.
+const SCREEN_HEIGHT_PER_ROW = 76;
+// In screen heights, centered on the visible one.
+const WINDOW_SIZE = 5;
 
-/** A virtualized list for a `Screen` with `isScrollable={false}`. It scrolls to the top when `resetKey` changes. */
-export function VirtualList<Item>({ resetKey, ...props }: FlashListProps<Item> & { resetKey?: string }): ReactNode {
+/** A virtualized list for a `Screen` with `isScrollable={false}`. */
+export function VirtualList<Item>(props: FlatListProps<Item>): ReactNode {
   const { gutter } = useLayout();
-  const listRef = useRef<FlashListRef<Item>>(null);
-  useEffect(() => {
-    if (resetKey !== undefined) listRef.current?.scrollToTop({ animated: false });
-  }, [resetKey]);
-
+  const { height } = useWindowDimensions();
   return (
-    <FlashList
-      ref={listRef}
+    <FlatList
       contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: SPACING.xl }}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      initialNumToRender={Math.floor(height / SCREEN_HEIGHT_PER_ROW)}
+      windowSize={WINDOW_SIZE}
       onEndReachedThreshold={1}
       {...props}
     />

@@ -6,7 +6,7 @@ import { useAccount } from '@/session/account';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { topics: readonly Topic[] };
+    queryMeta: { topics: readonly Topic[]; isVisible?: () => boolean };
   }
 }
 
@@ -18,7 +18,9 @@ interface StoreQueryOptions<Data> {
   read: (db: Database) => Promise<Data>;
   /** Keeps the previous result on screen while a new key loads. */
   keepsPreviousData?: boolean;
-  /** While true, the query keeps its data and defers refetching. Hidden tabs set it. */
+  /** A query of a hidden tab refetches a moment later, so that it does not delay the visible screen. */
+  isVisible?: () => boolean;
+  /** While true, the query keeps its data and does not fetch. */
   isPaused?: boolean;
 }
 
@@ -28,13 +30,14 @@ export function useStoreQuery<Data>({
   topics,
   read,
   keepsPreviousData,
+  isVisible,
   isPaused,
 }: StoreQueryOptions<Data>): UseQueryResult<Data> {
   const { store } = useAccount();
   return useQuery({
     queryKey: key,
     queryFn: () => read(store.db),
-    meta: { topics },
+    meta: { topics, isVisible },
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     enabled: !isPaused,
   });

@@ -1,10 +1,13 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { type Colors, DARK_COLORS, LIGHT_COLORS } from './colors';
 import { COMPACT_MAX_WIDTH, SPACING, TABLET_MIN_WIDTH } from './metrics';
 
+export const IsDarkContext = createContext(false);
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  return use(IsDarkContext) ? DARK_COLORS : LIGHT_COLORS;
 }
 
 /** Returns a hook that gives the style sheet for the current color scheme. */
@@ -14,7 +17,7 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   const lightStyles = StyleSheet.create(getStyles(LIGHT_COLORS));
   const darkStyles = StyleSheet.create(getStyles(DARK_COLORS));
   return function useStyles() {
-    return useColorScheme() === 'dark' ? darkStyles : lightStyles;
+    return use(IsDarkContext) ? darkStyles : lightStyles;
   };
 }
 

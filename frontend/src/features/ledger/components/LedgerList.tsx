@@ -37,12 +37,11 @@ function DayHeader({ day, netMinor, today }: { day: string; netMinor: number; to
 
 interface LedgerListProps {
   items: LedgerItem[];
-  resetKey: string;
   header: ReactElement;
   onEndReached: () => void;
 }
 
-export function LedgerList({ items, resetKey, header, onEndReached }: LedgerListProps): ReactNode {
+export function LedgerList({ items, header, onEndReached }: LedgerListProps): ReactNode {
   const today = useToday();
   const rejectedItems = useRejectedItems();
   const { run: deleteTransaction } = useDeleteTransaction();
@@ -66,11 +65,9 @@ export function LedgerList({ items, resetKey, header, onEndReached }: LedgerList
 
   return (
     <VirtualList
-      resetKey={resetKey}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
-      getItemType={(item) => item.kind}
       ListHeaderComponent={header}
       onEndReached={onEndReached}
     />

@@ -10,6 +10,7 @@ import { listTransactions } from '@/db/transactions';
 const PAGE_SIZE = 40;
 
 export interface LedgerPage {
+  filter: TransactionFilter;
   transactions: Transaction[];
   /** Keyed by YYYY-MM-DD. Each net covers the whole day, including rows on other pages. */
   netByDay: Record<string, number>;
@@ -35,6 +36,7 @@ export async function readLedgerPage(
   // The days lie inside the filter's range; repeating it could make SQLite scan the wider range.
   const daySums = await sumTransactionsByRange(db, dayRanges, { ...filter, range: undefined });
   return {
+    filter,
     transactions,
     netByDay: Object.fromEntries(daySums.map((sums, index) => [days[index] ?? '', computeNetMinor(sums)])),
     hasMore: transactions.length === PAGE_SIZE,

@@ -26,7 +26,7 @@ function FilteredLedger({ initialFilter }: { initialFilter: LedgerFilter }): Rea
   const navigation = useNavigation();
   const [filter, setFilter] = useState(initialFilter);
   const [search, setSearch] = useState('');
-  const { items, sums, isError, loadMore, retry } = useLedger(filter, useDeferredValue(search));
+  const { items, itemsKey, sums, isError, loadMore, retry } = useLedger(filter, useDeferredValue(search));
   const isFiltered = search !== '' || Object.values(filter).some((value) => value !== undefined);
 
   const addAction = {
@@ -47,7 +47,7 @@ function FilteredLedger({ initialFilter }: { initialFilter: LedgerFilter }): Rea
       return (
         <LedgerList
           items={items}
-          resetKey={JSON.stringify([filter, search])}
+          key={itemsKey}
           header={
             <Card>
               <MoneySumsRow sums={sums} />

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +14,7 @@ import { VirtualList } from '@/components/VirtualList';
 import { useToday } from '@/hooks/use-clock';
 import { useOpenShifts } from '@/hooks/use-open-shifts';
 import { useStoreQuery } from '@/hooks/use-store-query';
+import { useIsSelectedTab } from '@/navigation/use-is-selected-tab';
 
 import { OpenShiftActions } from '../components/OpenShiftActions';
 import { OpenShiftCards } from '../components/OpenShiftCards';
@@ -25,7 +26,6 @@ const PAGE_SIZE = 30;
 export function ShiftsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const today = useToday();
   const openShift = useOpenShifts()?.[0];
   const [limit, setLimit] = useState(PAGE_SIZE);
@@ -34,7 +34,7 @@ export function ShiftsScreen(): ReactNode {
     topics: ['shift', 'transaction'],
     read: (db) => listShiftHistory(db, limit),
     keepsPreviousData: true,
-    isPaused: !isFocused,
+    isVisible: useIsSelectedTab(),
   });
 
   const header = (
