@@ -2,7 +2,7 @@ import sharp from 'sharp';
 
 import { ApiError } from '../../errors';
 
-export const MAX_IMAGE_PIXELS = 25_000_000;
+const MAX_IMAGE_PIXELS = 25_000_000;
 // JPEG, PNG or WebP. Checked first so that no other decoder, such as SVG's, parses an upload.
 const IMAGE_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 const SIGNATURE_BYTES = 12;
