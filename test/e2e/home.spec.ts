@@ -116,3 +116,19 @@ for (const colorScheme of ['light', 'dark'] as const) {
     expect(await phone.listAccessibilityViolations()).toEqual([]);
   });
 }
+
+test('a crash in one screen shows a way back', async ({ startDriver }) => {
+  const { phone } = await startDriver({ now, expectedErrors: /Simulated crash/ });
+  // Only the editor formats a time of day, so only its render fails.
+  await phone.page.evaluate(() => {
+    const getUtcTime = Date.UTC;
+    Date.UTC = (...parts: Parameters<typeof Date.UTC>) => {
+      if (parts[3]) throw new Error('Simulated crash');
+      return getUtcTime(...parts);
+    };
+  });
+  await phone.tapButton('Add income');
+  await expect(phone.getText('This screen stopped working')).toBeVisible();
+  await phone.tapButton('Back');
+  await expect(phone.getText('No records yet')).toBeVisible();
+});

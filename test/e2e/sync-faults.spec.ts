@@ -12,12 +12,12 @@ function expectServerAmounts(account: TestAccount, amounts: number[]) {
     .toMatchObject(amounts.map((amountMinor) => ({ amountMinor })));
 }
 
-/** Makes the next commit fail on its way to the preview's SQLite worker. */
-function failNextCommit(phone: Phone) {
+/** Makes the first outbox write fail on its way to the preview's SQLite worker. */
+function failFirstOutboxWrite(phone: Phone) {
   return phone.page.evaluate(() => {
     const { postMessage } = Worker.prototype;
     Worker.prototype.postMessage = function (message) {
-      if (message.data?.source !== 'commit') return postMessage.call(this, message);
+      if (!message.data?.source?.includes('into "outbox"')) return postMessage.call(this, message);
       Worker.prototype.postMessage = postMessage;
       throw new Error('database or disk is full');
     };
@@ -112,7 +112,7 @@ test('a failed local write keeps the form, and saving again stores one record', 
   const { phone, account } = await startDriver({ expectedErrors: /disk is full/ });
   await phone.tapButton('Add expense');
   await phone.fillField('Amount', '30.25');
-  await failNextCommit(phone);
+  await failFirstOutboxWrite(phone);
 
   await phone.tapButton('Save');
   await expect(phone.getText(/^Your phone couldn't save this/)).toBeVisible();

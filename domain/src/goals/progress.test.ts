@@ -75,3 +75,7 @@ test.each([
     ]),
   ).toBe(expected);
 });
+
+test('a goal that was given its due date today is on track', () => {
+  expect(getProgress('2027-04-12', 0, { paceStartAt: '2027-04-12T15:00:00.000Z' }).schedule?.pace).toBe('onTrack');
+});

@@ -8,7 +8,7 @@ import { parseCalendarDate } from '../time/dates';
 interface GoalBalance {
   /** The sum of all contributions and withdrawals. */
   savedMinor: number;
-  /** The part of `savedMinor` dated at or before the goal's creation. */
+  /** The part of `savedMinor` dated at or before the start of the goal's pace. */
   openingMinor: number;
 }
 
@@ -41,7 +41,7 @@ export function computePerWeekMinor(remainingMinor: number, dueDate: string, now
 function getGoalSchedule(goal: SavingsGoal, dueDate: string, balance: GoalBalance, now: Date): GoalSchedule {
   const { savedMinor, openingMinor } = balance;
   const daysLeft = differenceInCalendarDays(parseCalendarDate(dueDate), now);
-  const elapsedDays = Math.max(0, differenceInCalendarDays(now, goal.createdAt));
+  const elapsedDays = Math.max(0, differenceInCalendarDays(now, goal.paceStartAt ?? goal.createdAt));
   const totalDays = Math.max(1, elapsedDays + daysLeft);
 
   function computeLeadMinor(dayCount: number): number {

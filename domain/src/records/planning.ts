@@ -33,6 +33,8 @@ export const savingsGoalSchema = baseRecordSchema.extend({
   name: createTextSchema(1, MAX_TITLE_LENGTH),
   targetMinor: amountMinorSchema,
   dueDate: makeOptional(calendarDateSchema),
+  /** When an existing goal was given a due date. Its pace counts from here, or else from `createdAt`. */
+  paceStartAt: makeOptional(instantSchema),
   status: z
     .enum(['active', 'reached', 'archived'])
     .default('active')

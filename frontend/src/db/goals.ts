@@ -9,11 +9,12 @@ export const GOAL_TOPICS: Topic[] = ['savingsGoal', 'goalContribution'];
 /** Lists every goal in creation order, archived ones included, from one statement. */
 export async function listGoalProgress(db: Database, now: Date): Promise<GoalProgress[]> {
   const { amountMinor, date, goalId, deletedAt } = goalContributions;
+  const paceStartAt = sql`coalesce(${savingsGoals.paceStartAt}, ${savingsGoals.createdAt})`;
   const rows = await db
     .select({
       goal: savingsGoals,
       savedMinor: sql<number>`coalesce(sum(${amountMinor}), 0)`,
-      openingMinor: sql<number>`coalesce(sum(${amountMinor}) filter (where ${date} <= ${savingsGoals.createdAt}), 0)`,
+      openingMinor: sql<number>`coalesce(sum(${amountMinor}) filter (where ${date} <= ${paceStartAt}), 0)`,
     })
     .from(savingsGoals)
     .leftJoin(goalContributions, and(eq(goalId, savingsGoals.id), isNull(deletedAt)))

@@ -11,13 +11,16 @@ export interface SubmitFormOptions<Values extends FieldValues, Output> {
   onSubmit: (values: Output) => Promise<unknown>;
 }
 
-export interface SubmitForm<Values extends FieldValues, Output> {
-  form: UseFormReturn<Values, unknown, Output>;
-  control: Control<Values, unknown, Output>;
+export interface Submission {
   submit: () => void;
   isSubmitting: boolean;
   /** Why `onSubmit` failed. The form keeps its values. */
   errorMessage: string | null;
+}
+
+export interface SubmitForm<Values extends FieldValues, Output> extends Submission {
+  form: UseFormReturn<Values, unknown, Output>;
+  control: Control<Values, unknown, Output>;
 }
 
 /** A validated form that runs one submission at a time. */

@@ -49,7 +49,7 @@ export function loadGoalSums({ db, userId }: SummarySource, range: DateRange | n
     .select({
       goalId,
       savedMinor: sumContributions(),
-      openingMinor: sumContributions(lte(date, savingsGoals.createdAt)),
+      openingMinor: sumContributions(lte(date, sql`coalesce(${savingsGoals.paceStartAt}, ${savingsGoals.createdAt})`)),
       addedMinor: sumContributions(bounds && and(gte(date, bounds.startAt), lt(date, bounds.endAt))),
     })
     .from(goalContributions)

@@ -175,6 +175,7 @@ CREATE TABLE "savings_goals" (
 	"name" text NOT NULL,
 	"target_minor" bigint NOT NULL,
 	"due_date" date,
+	"pace_start_at" timestamp(3) with time zone,
 	"status" text NOT NULL,
 	"reminder_weekday" integer NOT NULL,
 	"reminder_hour" integer NOT NULL,

@@ -24,6 +24,7 @@ export const savingsGoals = pgTable(
     name: text().notNull(),
     targetMinor: minorUnits().notNull(),
     dueDate: date(),
+    paceStartAt: instant(),
     status: text({ enum: ['active', 'archived'] }).notNull(),
     reminderWeekday: integer().notNull(),
     reminderHour: integer().notNull(),

@@ -118,6 +118,7 @@ CREATE TABLE `savings_goals` (
 	`name` text NOT NULL,
 	`target_minor` integer NOT NULL,
 	`due_date` text,
+	`pace_start_at` text,
 	`status` text NOT NULL,
 	`reminder_weekday` integer NOT NULL,
 	`reminder_hour` integer NOT NULL

@@ -17,6 +17,7 @@ export const savingsGoals = sqliteTable('savings_goals', {
   name: text().notNull(),
   targetMinor: integer().notNull(),
   dueDate: text(),
+  paceStartAt: text(),
   status: text({ enum: ['active', 'archived'] }).notNull(),
   reminderWeekday: integer().notNull(),
   reminderHour: integer().notNull(),

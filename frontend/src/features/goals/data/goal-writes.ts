@@ -20,9 +20,11 @@ export interface Overdraft {
 }
 
 export async function saveGoal(writer: Writer, id: string, { openingMinor, ...fields }: GoalFields): Promise<void> {
-  const isNew = (await findRecord(writer.tx, 'savingsGoal', id)) === null;
-  const { createdAt } = await writer.save('savingsGoal', id, fields);
-  if (isNew && openingMinor !== null)
+  const previous = await findRecord(writer.tx, 'savingsGoal', id);
+  const isDueDateAdded = previous?.dueDate === null && fields.dueDate !== null;
+  const paceStartAt = isDueDateAdded ? writer.now.toISOString() : previous?.paceStartAt;
+  const { createdAt } = await writer.save('savingsGoal', id, { ...fields, paceStartAt });
+  if (previous === null && openingMinor !== null)
     await writer.save('goalContribution', writer.createId(), {
       goalId: id,
       amountMinor: openingMinor,

@@ -5,14 +5,13 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { requestConfirmation } from '@/components/ConfirmationHost';
 import { IconButton } from '@/components/IconButton';
 import { QueryScreen } from '@/components/QueryScreen';
-import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/ToastHost';
 import { findGoalProgress } from '@/db/goals';
 import { findRecord } from '@/db/records';
+import { EditorScreen } from '@/forms/EditorScreen';
 import { useEditorForm, useRecordId } from '@/forms/use-editor-form';
 import { useAction } from '@/hooks/use-action';
 import { useInitialData } from '@/hooks/use-store-query';
@@ -42,7 +41,7 @@ function ContributionEditor({ progress, contribution, defaultValues }: Contribut
   const id = useRecordId(contribution?.id);
   const goalId = progress.goal.id;
 
-  const { form, control, submit, isSubmitting, errorMessage, close } = useEditorForm({
+  const { form, control, close, ...submission } = useEditorForm({
     schema: createContributionFormSchema(format),
     defaultValues,
     onSubmit: async (fields, closeEditor): Promise<void> => {
@@ -74,7 +73,7 @@ function ContributionEditor({ progress, contribution, defaultValues }: Contribut
   });
 
   return (
-    <Screen
+    <EditorScreen
       title={contribution ? t('goals.contribution.editTitle') : t(`goals.contribution.${direction}.action`)}
       headerActions={
         contribution && (
@@ -86,11 +85,10 @@ function ContributionEditor({ progress, contribution, defaultValues }: Contribut
           />
         )
       }
-      error={errorMessage}
-      footer={<Button label={t('common.save')} isBusy={isSubmitting} onPress={submit} />}
+      submission={submission}
     >
       <ContributionFormFields control={control} progress={progress} contribution={contribution} />
-    </Screen>
+    </EditorScreen>
   );
 }
 

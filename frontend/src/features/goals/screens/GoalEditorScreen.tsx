@@ -2,14 +2,13 @@ import type { SavingsGoal } from '@roadtally/domain/records/planning';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { AmountField } from '@/components/NumberFields';
 import { QueryScreen } from '@/components/QueryScreen';
-import { Screen } from '@/components/Screen';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/ToastHost';
 import { findGoalProgress } from '@/db/goals';
 import { useNotificationPrompt } from '@/features/reminders';
+import { EditorScreen } from '@/forms/EditorScreen';
 import { FormField } from '@/forms/FormField';
 import { useEditorForm, useRecordId } from '@/forms/use-editor-form';
 import { useToday } from '@/hooks/use-clock';
@@ -36,7 +35,7 @@ function GoalEditor({ goal, savedMinor }: GoalEditorProps): ReactNode {
   const showNotificationPrompt = useNotificationPrompt();
   const isNew = goal === undefined;
 
-  const { control, submit, isSubmitting, errorMessage } = useEditorForm({
+  const { control, ...submission } = useEditorForm({
     schema: createGoalFormSchema(format, today, goal),
     defaultValues: getGoalFormValues(goal, format),
     onSubmit: async (fields, close) => {
@@ -50,11 +49,7 @@ function GoalEditor({ goal, savedMinor }: GoalEditorProps): ReactNode {
   });
 
   return (
-    <Screen
-      title={t(isNew ? 'goals.add' : 'goals.edit')}
-      error={errorMessage}
-      footer={<Button label={t('common.save')} isBusy={isSubmitting} onPress={submit} />}
-    >
+    <EditorScreen title={t(isNew ? 'goals.add' : 'goals.edit')} submission={submission}>
       <FormField control={control} name="target">
         {(field) => <AmountField {...field} label={t('goals.editor.target')} size="large" autoFocus={isNew} />}
       </FormField>
@@ -70,7 +65,7 @@ function GoalEditor({ goal, savedMinor }: GoalEditorProps): ReactNode {
       )}
       <DueDateField control={control} savedMinor={savedMinor} today={today} />
       <ReminderFields control={control} />
-    </Screen>
+    </EditorScreen>
   );
 }
 

@@ -3,15 +3,14 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { QueryScreen } from '@/components/QueryScreen';
-import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { showToast } from '@/components/ToastHost';
 import { findRecord } from '@/db/records';
 import { saveTransaction } from '@/db/transactions';
 import { PhotoField, writeWithPhoto } from '@/features/photos';
+import { EditorScreen } from '@/forms/EditorScreen';
 import { FormField } from '@/forms/FormField';
 import { useEditorForm, useRecordId } from '@/forms/use-editor-form';
 import { useCatalog } from '@/hooks/use-catalog';
@@ -41,7 +40,7 @@ function TransactionEditor({ defaultValues, transaction, isDatedByShift }: Trans
   const account = useAccount();
   const id = useRecordId(transaction?.id);
 
-  const { control, submit, isSubmitting, errorMessage, close } = useEditorForm({
+  const { control, close, ...submission } = useEditorForm({
     schema: createTransactionFormSchema(format),
     defaultValues,
     onSubmit: async ({ photo, ...fields }, closeEditor) => {
@@ -64,7 +63,7 @@ function TransactionEditor({ defaultValues, transaction, isDatedByShift }: Trans
   const dateHint = isDatedByShift && date === defaultValues.date ? t('ledger.editor.shiftDayHint') : undefined;
 
   return (
-    <Screen
+    <EditorScreen
       title={t(`ledger.editor.${type}.${transaction ? 'editTitle' : 'addTitle'}`)}
       headerActions={
         transaction && (
@@ -76,8 +75,7 @@ function TransactionEditor({ defaultValues, transaction, isDatedByShift }: Trans
           />
         )
       }
-      error={errorMessage}
-      footer={<Button label={t('common.save')} isBusy={isSubmitting} onPress={submit} />}
+      submission={submission}
     >
       <FormField control={control} name="type">
         {(field) => <SegmentedControl {...field} label={t('ledger.type')} options={typeOptions} />}
@@ -91,7 +89,7 @@ function TransactionEditor({ defaultValues, transaction, isDatedByShift }: Trans
       <FormField control={control} name="photo">
         {(field) => <PhotoField {...field} />}
       </FormField>
-    </Screen>
+    </EditorScreen>
   );
 }
 

@@ -3,12 +3,11 @@ import type { Budget } from '@roadtally/domain/records/planning';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { QueryScreen } from '@/components/QueryScreen';
-import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/ToastHost';
 import { listRecords } from '@/db/records';
 import { useNotificationPrompt } from '@/features/reminders';
+import { EditorScreen } from '@/forms/EditorScreen';
 import { useEditorForm, useRecordId } from '@/forms/use-editor-form';
 import { useInitialData } from '@/hooks/use-store-query';
 import { useFormat } from '@/i18n/use-format';
@@ -31,7 +30,7 @@ function LimitEditor({ budget, otherBudgets }: LimitEditorProps): ReactNode {
   const id = useRecordId(budget?.id);
   const showNotificationPrompt = useNotificationPrompt();
 
-  const { control, submit, isSubmitting, errorMessage } = useEditorForm({
+  const { control, ...submission } = useEditorForm({
     schema: createLimitFormSchema(format, otherBudgets),
     defaultValues: getLimitFormValues(budget, format),
     onSubmit: async (fields, close) => {
@@ -43,13 +42,9 @@ function LimitEditor({ budget, otherBudgets }: LimitEditorProps): ReactNode {
   });
 
   return (
-    <Screen
-      title={t(budget ? 'limits.edit' : 'limits.add')}
-      error={errorMessage}
-      footer={<Button label={t('common.save')} isBusy={isSubmitting} onPress={submit} />}
-    >
+    <EditorScreen title={t(budget ? 'limits.edit' : 'limits.add')} submission={submission}>
       <LimitFormFields control={control} budget={budget} />
-    </Screen>
+    </EditorScreen>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Category } from '@roadtally/domain/records/ledger';
-import { count, eq, isNull } from 'drizzle-orm';
+import { and, count, eq, isNotNull, isNull } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { findRecord, listRecords } from '@/db/records';
@@ -20,7 +20,7 @@ async function countByCategory(
   const groups = await db
     .select({ categoryId: table.categoryId, rowCount: count() })
     .from(table)
-    .where(isNull(table.deletedAt))
+    .where(and(isNull(table.deletedAt), isNotNull(table.categoryId)))
     .groupBy(table.categoryId);
   return new Map(groups.map((group) => [group.categoryId, group.rowCount]));
 }

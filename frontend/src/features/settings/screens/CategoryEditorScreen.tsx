@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '@/components/Button';
 import { CATEGORY_KIND_ICONS } from '@/components/catalog-options';
 import { ChipField } from '@/components/ChipField';
-import { Screen } from '@/components/Screen';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/ToastHost';
+import { EditorScreen } from '@/forms/EditorScreen';
 import { FormField } from '@/forms/FormField';
 import { useEditorForm, useRecordId } from '@/forms/use-editor-form';
 import { useCatalog } from '@/hooks/use-catalog';
@@ -25,7 +24,7 @@ export function CategoryEditorScreen({ route: { params } }: ScreenProps<'Categor
   const category = params && categoriesById[params.categoryId];
   const id = useRecordId(category?.id);
 
-  const { control, submit, isSubmitting, errorMessage, close } = useEditorForm({
+  const { control, close, ...submission } = useEditorForm({
     schema: z.object({ name: createUniqueNameSchema(categories, category?.name), kind: z.enum(CATEGORY_KINDS) }),
     defaultValues: { name: category?.name ?? '', kind: category?.kind ?? 'other' },
     onSubmit: async (fields, closeEditor) => {
@@ -41,11 +40,10 @@ export function CategoryEditorScreen({ route: { params } }: ScreenProps<'Categor
   }));
 
   return (
-    <Screen
+    <EditorScreen
       title={t(category ? 'settings.categories.edit' : 'settings.categories.add')}
       headerActions={category && <DeleteCategoryButton categoryId={id} onDeleted={close} />}
-      error={errorMessage}
-      footer={<Button label={t('common.save')} isBusy={isSubmitting} onPress={submit} />}
+      submission={submission}
     >
       <FormField control={control} name="name">
         {(field) => <TextField {...field} label={t('settings.name')} autoFocus={!category} />}
@@ -60,6 +58,6 @@ export function CategoryEditorScreen({ route: { params } }: ScreenProps<'Categor
           />
         )}
       </FormField>
-    </Screen>
+    </EditorScreen>
   );
 }

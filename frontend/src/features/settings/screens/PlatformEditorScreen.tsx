@@ -2,15 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
 import { ChipField } from '@/components/ChipField';
-import { Screen } from '@/components/Screen';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/ToastHost';
 import { addPlatform } from '@/db/platforms';
+import { EditorScreen } from '@/forms/EditorScreen';
 import { FormField } from '@/forms/FormField';
 import { useEditorForm } from '@/forms/use-editor-form';
 import { useCatalog } from '@/hooks/use-catalog';
@@ -30,7 +29,7 @@ export function PlatformEditorScreen({ route: { params } }: ScreenProps<'Platfor
   const activePlatforms = platforms.filter(({ archived }) => !archived);
   const isLastActive = platform?.archived === false && activePlatforms.length === 1;
 
-  const { control, submit, isSubmitting, errorMessage } = useEditorForm({
+  const { control, ...submission } = useEditorForm({
     schema: z.object({
       // Adding the name of an archived platform restores that platform.
       name: createUniqueNameSchema(platform ? platforms : activePlatforms, platform?.name),
@@ -57,11 +56,7 @@ export function PlatformEditorScreen({ route: { params } }: ScreenProps<'Platfor
   }));
 
   return (
-    <Screen
-      title={t(platform ? 'settings.platforms.edit' : 'settings.platforms.add')}
-      error={errorMessage}
-      footer={<Button label={t('common.save')} isBusy={isSubmitting} onPress={submit} />}
-    >
+    <EditorScreen title={t(platform ? 'settings.platforms.edit' : 'settings.platforms.add')} submission={submission}>
       <FormField control={control} name="name">
         {(field) => (
           <TextField
@@ -90,6 +85,6 @@ export function PlatformEditorScreen({ route: { params } }: ScreenProps<'Platfor
           </FormField>
         </ListCard>
       )}
-    </Screen>
+    </EditorScreen>
   );
 }

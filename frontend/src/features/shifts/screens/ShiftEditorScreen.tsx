@@ -8,13 +8,12 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { getPlatformOptions } from '@/components/catalog-options';
 import { ReadingField } from '@/components/NumberFields';
 import { QueryScreen } from '@/components/QueryScreen';
-import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/ToastHost';
 import { findRecord } from '@/db/records';
+import { EditorScreen } from '@/forms/EditorScreen';
 import { FormField } from '@/forms/FormField';
 import { useEditorForm, useRecordId } from '@/forms/use-editor-form';
 import { useCatalog } from '@/hooks/use-catalog';
@@ -55,7 +54,7 @@ function ShiftEditor({ defaultValues, shift }: ShiftEditorProps): ReactNode {
     );
   }
 
-  const { form, control, submit, isSubmitting, errorMessage } = useEditorForm({
+  const { form, control, ...submission } = useEditorForm({
     schema: createShiftFormSchema(format, {
       requiresPlatform: getPlatformOptions(catalog).length > 0,
       storedShift: shift,
@@ -84,11 +83,7 @@ function ShiftEditor({ defaultValues, shift }: ShiftEditorProps): ReactNode {
   const readingProps = { unit: getUnit(selectedVehicleId), placeholder: t('common.optional') };
 
   return (
-    <Screen
-      title={t(shift ? 'shifts.edit' : 'shifts.addPast')}
-      error={errorMessage}
-      footer={<Button label={t('common.save')} isBusy={isSubmitting} onPress={submit} />}
-    >
+    <EditorScreen title={t(shift ? 'shifts.edit' : 'shifts.addPast')} submission={submission}>
       <ShiftTimeFields form={form} isNewShift={shift === undefined} />
       <ShiftSetupFields control={control} />
       {!(shift && isOpenGpsShift(shift)) && (
@@ -115,7 +110,7 @@ function ShiftEditor({ defaultValues, shift }: ShiftEditorProps): ReactNode {
           }
         </FormField>
       )}
-    </Screen>
+    </EditorScreen>
   );
 }
 

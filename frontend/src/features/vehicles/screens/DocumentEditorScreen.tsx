@@ -3,18 +3,17 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { getVehicleOptions } from '@/components/catalog-options';
 import { ChipField } from '@/components/ChipField';
 import { CalendarDateField } from '@/components/DateFields';
 import { QueryScreen } from '@/components/QueryScreen';
-import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/ToastHost';
 import { findRecord } from '@/db/records';
 import { PhotoField, writeWithPhoto } from '@/features/photos';
 import { useNotificationPrompt } from '@/features/reminders';
+import { EditorScreen } from '@/forms/EditorScreen';
 import { FormField } from '@/forms/FormField';
 import { useEditorForm, useRecordId } from '@/forms/use-editor-form';
 import { useCatalog } from '@/hooks/use-catalog';
@@ -41,7 +40,7 @@ function DocumentEditor({ defaultValues, documentId }: DocumentEditorProps): Rea
   const catalog = useCatalog();
   const promptForNotifications = useNotificationPrompt();
   const id = useRecordId(documentId);
-  const { form, control, submit, isSubmitting, errorMessage } = useEditorForm({
+  const { form, control, ...submission } = useEditorForm({
     schema: createDocumentFormSchema(),
     defaultValues,
     onSubmit: async ({ photo, ...fields }, close) => {
@@ -69,11 +68,7 @@ function DocumentEditor({ defaultValues, documentId }: DocumentEditorProps): Rea
   }
 
   return (
-    <Screen
-      title={t(documentId === undefined ? 'documents.add' : 'documents.edit')}
-      error={errorMessage}
-      footer={<Button label={t('common.save')} isBusy={isSubmitting} onPress={submit} />}
-    >
+    <EditorScreen title={t(documentId === undefined ? 'documents.add' : 'documents.edit')} submission={submission}>
       <ChipField label={t('documents.kind')} options={kindOptions} value={kind} onChange={selectKind} />
       <FormField control={control} name="expiresAt">
         {(field) => <CalendarDateField {...field} label={t('documents.expiresAt')} />}
@@ -107,7 +102,7 @@ function DocumentEditor({ defaultValues, documentId }: DocumentEditorProps): Rea
       <FormField control={control} name="photo">
         {(field) => <PhotoField {...field} />}
       </FormField>
-    </Screen>
+    </EditorScreen>
   );
 }
 

@@ -3,16 +3,15 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { DateTimeField } from '@/components/DateFields';
 import { AmountField, ReadingField } from '@/components/NumberFields';
 import { QueryScreen } from '@/components/QueryScreen';
-import { Screen } from '@/components/Screen';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/ToastHost';
 import { findRecord } from '@/db/records';
 import { LimitImpactLine } from '@/features/limits';
 import { PhotoField, writeWithPhoto } from '@/features/photos';
+import { EditorScreen } from '@/forms/EditorScreen';
 import { FormField } from '@/forms/FormField';
 import { useEditorForm, useRecordId } from '@/forms/use-editor-form';
 import { useCatalog } from '@/hooks/use-catalog';
@@ -43,7 +42,7 @@ function MaintenanceEditor({ vehicle, defaultValues, maintenanceId, expenseId }:
   const account = useAccount();
   const id = useRecordId(maintenanceId);
   const isNew = maintenanceId === undefined;
-  const { control, submit, isSubmitting, errorMessage } = useEditorForm({
+  const { control, ...submission } = useEditorForm({
     schema: createMaintenanceFormSchema(format),
     defaultValues,
     onSubmit: async ({ photo, ...fields }, close) => {
@@ -59,11 +58,7 @@ function MaintenanceEditor({ vehicle, defaultValues, maintenanceId, expenseId }:
   const category = useCatalog().categories.find(({ kind }) => kind === 'maintenance');
 
   return (
-    <Screen
-      title={t(isNew ? 'maintenance.add' : 'maintenance.edit')}
-      error={errorMessage}
-      footer={<Button label={t('common.save')} isBusy={isSubmitting} onPress={submit} />}
-    >
+    <EditorScreen title={t(isNew ? 'maintenance.add' : 'maintenance.edit')} submission={submission}>
       <FormField control={control} name="serviceType">
         {(field) => (
           <TextField
@@ -97,7 +92,7 @@ function MaintenanceEditor({ vehicle, defaultValues, maintenanceId, expenseId }:
       <FormField control={control} name="photo">
         {(field) => <PhotoField {...field} />}
       </FormField>
-    </Screen>
+    </EditorScreen>
   );
 }
 

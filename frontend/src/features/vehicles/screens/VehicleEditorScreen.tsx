@@ -2,15 +2,14 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { getDistanceUnitOptions } from '@/components/catalog-options';
 import { Field } from '@/components/Field';
 import { ReadingField } from '@/components/NumberFields';
 import { QueryScreen } from '@/components/QueryScreen';
-import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/ToastHost';
+import { EditorScreen } from '@/forms/EditorScreen';
 import { FormField } from '@/forms/FormField';
 import { useEditorForm, useRecordId } from '@/forms/use-editor-form';
 import { useInitialData } from '@/hooks/use-store-query';
@@ -34,7 +33,7 @@ function VehicleEditor({ initial }: { initial?: VehicleSummary }): ReactNode {
   const format = useFormat();
   const { store } = useAccount();
   const id = useRecordId(initial?.vehicle.id);
-  const { control, submit, isSubmitting, errorMessage } = useEditorForm({
+  const { control, ...submission } = useEditorForm({
     schema: createVehicleFormSchema(format.locale),
     defaultValues: getVehicleFormValues(initial, format),
     onSubmit: async (fields, close) => {
@@ -46,11 +45,7 @@ function VehicleEditor({ initial }: { initial?: VehicleSummary }): ReactNode {
   const odometerUnit = useWatch({ control, name: 'odometerUnit' });
 
   return (
-    <Screen
-      title={t(initial ? 'vehicles.edit' : 'vehicles.add')}
-      error={errorMessage}
-      footer={<Button label={t('common.save')} isBusy={isSubmitting} onPress={submit} />}
-    >
+    <EditorScreen title={t(initial ? 'vehicles.edit' : 'vehicles.add')} submission={submission}>
       <FormField control={control} name="name">
         {(field) => (
           <TextField
@@ -85,7 +80,7 @@ function VehicleEditor({ initial }: { initial?: VehicleSummary }): ReactNode {
           )}
         </FormField>
       ))}
-    </Screen>
+    </EditorScreen>
   );
 }
 
