@@ -6,7 +6,7 @@ import { isExpenseMeasure, type Metric, type Query, type QueryOf, type Selection
 import type { AccountSummary } from './summary/account-summary';
 import { loadLedgerSummary, type SummarySource } from './summary/ledger-summary';
 import { loadBudgetSpending, loadGoalSums } from './summary/planning-summary';
-import { describeComparison, describeParts, describeSum } from './wording/comparisons';
+import { describeBriefComparison, describeComparison, describeParts, describeSum } from './wording/comparisons';
 import type { Formatter } from './wording/formatter';
 import { describeBreakdown, describeRankings } from './wording/groups';
 import { listNotes, listRankingNotes } from './wording/notes';
@@ -90,7 +90,7 @@ async function runComparison(query: QueryOf<'comparison'>, context: QueryContext
       return { ...(await loadLedgerSummary(context, side, metrics)), subject, range: side.range };
     }),
   );
-  const sections = metrics.map(async (metric) => {
+  const sections = metrics.map(async (metric, index) => {
     const entries = groups.map((group) => computeEntry(group, metric, group.range, context));
     if (isSum && axis !== 'range') {
       const { lines } = await runTotals([metric], selection, context);
@@ -103,6 +103,7 @@ async function runComparison(query: QueryOf<'comparison'>, context: QueryContext
     const isAdditive =
       metric.per === null && metric.measure !== 'largestExpense' && entries.every(({ value }) => value !== null);
     if (isSum && isAdditive) return describeSum(metric, entries, scope, formatter);
+    if (index > 0) return [describeBriefComparison(metric, entries, formatter)];
     return describeComparison(metric, entries, rankEntries(entries, 'highest'), scope, formatter);
   });
   const shifts = groups.flatMap((group) => group.shifts);

@@ -55,3 +55,9 @@ export function describeSum(metric: Metric, entries: Entry[], scope: string, for
 export function describeParts(entries: Entry[], formatter: Formatter): string[] {
   return entries.map((entry) => describeEntry(entry, formatter));
 }
+
+/** One line for a further metric, with the sides in the order already named. */
+export function describeBriefComparison(metric: Metric, entries: Entry[], formatter: Formatter): string {
+  const values = entries.map((entry) => describeValue(entry, formatter));
+  return `${capitalizeText(describeMetric(metric, formatter))}: ${values.join(' versus ')}`;
+}
