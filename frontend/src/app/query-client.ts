@@ -1,6 +1,9 @@
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { ApiError, ConnectionError } from '@/api/client';
+
+// With the default timer, a finished read often misses the next frame.
+notifyManager.setScheduler(queueMicrotask);
 
 /** The screen only says that something failed; the log keeps the cause. */
 function logUnexpectedError(error: Error): void {
