@@ -167,3 +167,17 @@ it('does not answer a question about fuel with a renamed category', async () => 
   ]);
   expect(await getAnswer('fuel this month', { user })).not.toContain('$');
 });
+
+it('does not rank the partial week of the first record lowest', async () => {
+  const user = await createUserWith([
+    buildIncome(100, { date: getInstant('05-30T09:00') }),
+    buildIncome(5000, { date: getInstant('06-01T09:00') }),
+    buildIncome(9000, { date: getInstant('06-09T09:00') }),
+  ]);
+  expect(await getAnswer('worst week this year', { user })).toMatch(/^[^\n]*\$50\.00/);
+});
+
+it('averages per week from the first record', async () => {
+  const user = await createUserWith([buildIncome(10_000, { date: getInstant('06-04T09:00') })]);
+  expect(await getAnswer('average income per week this year', { user })).toMatch(/^[^\n]*\$50\.00/);
+});

@@ -68,7 +68,7 @@ async function runRanking(query: QueryOf<'ranking'>, context: QueryContext): Pro
   const results = rankings.map((ranking) => ({
     ...ranking,
     ...rankEntries(
-      computeEntries(selectRankedGroups(groups, ranking, context.today), ranking.metric, selection.range, context),
+      computeEntries(selectRankedGroups(groups, ranking, context), ranking.metric, selection.range, context),
       ranking.order,
     ),
   }));

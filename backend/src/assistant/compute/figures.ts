@@ -1,5 +1,5 @@
 import type { DistanceUnit } from '@roadtally/domain/records/fields';
-import { getPeriod, type PeriodKind } from '@roadtally/domain/time/periods';
+import type { PeriodKind } from '@roadtally/domain/time/periods';
 import {
   addMoneySums,
   computeDistanceRate,
@@ -62,10 +62,9 @@ function getMonthPosition(date: Date): number {
   return date.getFullYear() * monthsInYear + date.getMonth() + (date.getDate() - 1) / getDaysInMonth(date);
 }
 
-/** The length of `range` until today, in `kind`. Weeks, months and years before the first record do not count. */
+/** The length of `range` until today, in `kind`. For weeks, months and years, it starts at the first record. */
 export function countElapsedPeriods(kind: PeriodKind, range: DateRange, allTime: DateRange): number {
-  const firstStart = getPeriod(kind, allTime.start).start;
-  const start = kind !== 'day' && firstStart > range.start ? firstStart : range.start;
+  const start = kind !== 'day' && allTime.start > range.start ? allTime.start : range.start;
   const end = range.end < allTime.end ? range.end : allTime.end;
   const dayCount = Math.max(0, differenceInCalendarDays(end, start));
   const monthCount = Math.max(0, getMonthPosition(end) - getMonthPosition(start));

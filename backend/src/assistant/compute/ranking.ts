@@ -1,3 +1,5 @@
+import { formatCalendarDate } from '@roadtally/domain/time/dates';
+
 import type { DateRange, Metric, Order, Ranking } from '../query';
 import { type ComputeContext, computeFigures, computeMetric, type MetricValue } from './figures';
 import type { Group } from './groups';
@@ -39,12 +41,26 @@ export function rankEntries(entries: Entry[], order: Order): RankedEntries {
   return { leaders, others: sorted.slice(leaders.length) };
 }
 
-/** Part of a week or month would nearly always have the lowest total, so it is ranked only when none is whole. */
-export function selectRankedGroups(groups: Group[], { metric, order }: Ranking, today: Date): Group[] {
+/**
+ * A period that is clipped, unfinished or started before the first record would nearly always have the
+ * lowest total, so it is ranked only when none is whole.
+ */
+export function selectRankedGroups(
+  groups: Group[],
+  { metric, order }: Ranking,
+  { today, allTime }: ComputeContext,
+): Group[] {
   if (order === 'highest' || metric.per !== null) return groups;
-  const wholeGroups = groups.filter(
-    ({ subject }) =>
-      typeof subject === 'string' || subject.kind === 'day' || (subject.kind !== undefined && subject.end <= today),
-  );
+
+  function isWhole({ subject }: Group): boolean {
+    if (typeof subject === 'string' || subject.kind === 'day') return true;
+    // Calendar dates are compared, because a group's dates are not in the user's time zone.
+    const isCovered =
+      formatCalendarDate(subject.start) >= formatCalendarDate(allTime.start) &&
+      formatCalendarDate(subject.end) <= formatCalendarDate(today);
+    return subject.kind !== undefined && isCovered;
+  }
+
+  const wholeGroups = groups.filter(isWhole);
   return wholeGroups.length > 0 ? wholeGroups : groups;
 }
