@@ -113,3 +113,15 @@ test('a late tip is dated on the day the night shift started', async ({ startDri
 
   await expect(phone.getByTestId('net-profit')).toHaveText('$105.00');
 });
+
+test('a start reading below the last one asks for confirmation', async ({ startDriver }) => {
+  const times = { startAt: '2026-01-05T14:00:00Z', endAt: '2026-01-05T20:00:00Z' };
+  const { phone } = await startDriver({
+    changes: [buildShift({ ...times, startOdometer: 11_500, endOdometer: 11_550 })],
+  });
+  await phone.tapButton('Start shift');
+  await expect(phone.getField('Start reading')).toHaveValue('11550');
+  await phone.fillField('Start reading', '1155');
+  await phone.tapButton('Start shift');
+  await expect(phone.getSheet()).toContainText('below the last reading, 11,550 mi');
+});

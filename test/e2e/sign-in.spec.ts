@@ -63,7 +63,7 @@ test('onboarding in Germany sets up euros, kilometers, typed platforms and a veh
   await expect(phone.getText(/Last reading: 10\.085 km/)).toBeVisible();
 });
 
-test('a second phone skips onboarding, and the email ignores case and spaces', async ({ openPhone, serverUrl }) => {
+test('an email with other case and spaces opens the existing account', async ({ openPhone, serverUrl }) => {
   const { email, password } = await createOnboardedAccount(serverUrl);
   const phone = await openPhone();
   await phone.signIn({ email: ` ${email.toUpperCase()} `, password });

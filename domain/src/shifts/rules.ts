@@ -20,6 +20,11 @@ export function isEndBelowStart(readings: ShiftReadings): boolean {
   return (getEnteredDistance(readings) ?? 0) < 0;
 }
 
+/** The tenths of `lastReading` are ignored, since many users leave them out. */
+export function isBelowLastReading(reading: number | null, lastReading: number | null): boolean {
+  return reading !== null && reading < Math.floor(lastReading ?? 0);
+}
+
 /** A distance this long is probably a typing error, so the user must confirm it. */
 export function isLongDistance(readings: ShiftReadings): boolean {
   return (getEnteredDistance(readings) ?? 0) > LONG_DISTANCE;

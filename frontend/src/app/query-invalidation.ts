@@ -9,10 +9,10 @@ const PULL_REFETCH_INTERVAL_MS = 3000;
 const HIDDEN_REFETCH_DELAY_MS = 200;
 
 async function refetchQueries(queryClient: QueryClient, queries: Query[]): Promise<void> {
-  const predicate = (query: Query): boolean => queries.includes(query);
+  const isListed = (query: Query): boolean => queries.includes(query);
   // Invalidation alone would reuse a first fetch that started before the write.
-  await queryClient.cancelQueries({ predicate });
-  await queryClient.invalidateQueries({ predicate });
+  await queryClient.cancelQueries({ predicate: isListed });
+  await queryClient.invalidateQueries({ predicate: isListed });
 }
 
 function invalidateTopics(queryClient: QueryClient, topics: Topic[]): void {

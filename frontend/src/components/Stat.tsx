@@ -48,7 +48,7 @@ export function DetailRow({ label, value, color, testID }: Stat): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
-  stat: { flexGrow: 1, maxWidth: '100%', paddingRight: SPACING.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, marginRight: -SPACING.md },
+  stat: { flexGrow: 1, maxWidth: '100%', paddingRight: SPACING.md },
   detailLabel: { maxWidth: '55%' },
 });

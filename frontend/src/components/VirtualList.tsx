@@ -7,7 +7,7 @@ import { useLayout } from '@/theme/use-theme';
 // A little more than a row's height, because the header and the tab bar take part of the screen.
 const SCREEN_HEIGHT_PER_ROW = 76;
 // In screen heights, centered on the visible one.
-const WINDOW_SIZE = 5;
+const WINDOW_SIZE = 11;
 
 /** A virtualized list for a `Screen` with `isScrollable={false}`. */
 export function VirtualList<Item>(props: FlatListProps<Item>): ReactNode {

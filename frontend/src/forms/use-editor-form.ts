@@ -31,7 +31,7 @@ export function useEditorForm<Values extends FieldValues, Output>({
   // The screen stays interactive during its exit animation, when a second tap must do nothing.
   const isClosedRef = useRef(false);
 
-  function close(navigate?: () => void): void {
+  function closeEditor(navigate?: () => void): void {
     if (isClosedRef.current) return;
     isClosedRef.current = true;
     haptics.playSuccess();
@@ -41,7 +41,7 @@ export function useEditorForm<Values extends FieldValues, Output>({
 
   const submitForm = useSubmitForm<Values, Output>({
     ...options,
-    onSubmit: async (values) => !isClosedRef.current && onSubmit(values, close),
+    onSubmit: async (values) => !isClosedRef.current && onSubmit(values, closeEditor),
   });
   const { isDirty } = useFormState({ control: submitForm.control });
 
@@ -58,7 +58,7 @@ export function useEditorForm<Values extends FieldValues, Output>({
     }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
   });
 
-  return { ...submitForm, close };
+  return { ...submitForm, close: closeEditor };
 }
 
 /** Returns `existingId`, or an id fixed for the life of the form, so a repeated save writes one record. */

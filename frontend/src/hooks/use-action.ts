@@ -26,11 +26,11 @@ export function useAction<Input = void>(
     },
   });
 
-  function run(input: Input): void {
+  function runAction(input: Input): void {
     if (isLockedRef.current) return;
     isLockedRef.current = true;
     mutate(input);
   }
 
-  return { run, isRunning: isPending, errorMessage: error === null ? null : describeError(error) };
+  return { run: runAction, isRunning: isPending, errorMessage: error === null ? null : describeError(error) };
 }

@@ -28,12 +28,12 @@ export function createRetryingTask(work: (signal: AbortSignal) => Promise<void>)
     } catch (error) {
       const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
       failureCount += 1;
-      retryTimer = setTimeout(trigger, delayMs * (0.75 + Math.random() / 4));
+      retryTimer = setTimeout(triggerRun, delayMs * (0.75 + Math.random() / 4));
       throw error;
     }
   }
 
-  function run(): Promise<void> {
+  function enqueueRun(): Promise<void> {
     if (queuedRun === null) {
       queuedRun = lastRun.then(executeWork);
       lastRun = queuedRun.catch(() => undefined);
@@ -41,16 +41,16 @@ export function createRetryingTask(work: (signal: AbortSignal) => Promise<void>)
     return queuedRun;
   }
 
-  function trigger(): void {
+  function triggerRun(): void {
     // `lastRun` handles the rejection.
-    void run();
+    void enqueueRun();
   }
 
-  async function stop(): Promise<void> {
+  async function stopTask(): Promise<void> {
     controller.abort();
     await lastRun;
     clearTimeout(retryTimer);
   }
 
-  return { run, trigger, stop };
+  return { run: enqueueRun, trigger: triggerRun, stop: stopTask };
 }

@@ -25,16 +25,16 @@ export function cropRaster(source: Raster, box: Box, width: number, height: numb
       const lowerStart = (Math.ceil(y) * source.width + Math.floor(x)) * 3;
       const targetStart = (Math.floor(row / samplesPerAxis) * width + Math.floor(column / samplesPerAxis)) * 3;
       for (let channel = 0; channel < 3; channel += 1) {
-        const upper = interpolate(pixels[upperStart + channel], pixels[upperStart + channel + 3], rightWeight);
-        const lower = interpolate(pixels[lowerStart + channel], pixels[lowerStart + channel + 3], rightWeight);
+        const upper = interpolatePixel(pixels[upperStart + channel], pixels[upperStart + channel + 3], rightWeight);
+        const lower = interpolatePixel(pixels[lowerStart + channel], pixels[lowerStart + channel + 3], rightWeight);
         const sum = sums[targetStart + channel] ?? 0;
-        sums[targetStart + channel] = sum + interpolate(upper, lower, lowerWeight) * sampleWeight;
+        sums[targetStart + channel] = sum + interpolatePixel(upper, lower, lowerWeight) * sampleWeight;
       }
     }
   }
   return { pixels: new Uint8Array(sums), width, height };
 }
 
-function interpolate(start = 0, end = 0, endWeight: number): number {
+function interpolatePixel(start = 0, end = 0, endWeight: number): number {
   return start + (end - start) * endWeight;
 }

@@ -106,7 +106,8 @@ export const settings = {
   },
   deleteAccount: {
     warningTitle: "This can't be undone",
-    warning: "Everything in {{email}} is deleted from this phone and from Roadtally's server.",
+    warning:
+      "Everything in {{email}} is deleted from this phone and from Roadtally's server. Backups are erased within 30 days.",
     removedTitle: 'What is deleted',
     removed: {
       ledger: 'Income, expenses, shifts and routes',
@@ -120,7 +121,7 @@ export const settings = {
     signedOut: {
       title: 'This phone is no longer signed in',
       message:
-        'If you already asked to delete this account, it may be gone. If you can still sign in, it is not: sign in and delete it again. Either way, you can remove its records from this phone now.',
+        "We couldn't confirm the deletion. Cancel, sign in again from Home and retry. If the account is already gone, remove this phone's copy, including anything not synced.",
       confirm: 'Remove from this phone',
     },
     action: 'Delete my account',

@@ -31,6 +31,7 @@ export const shifts = {
   startReadingRequired: 'Enter the start reading too, or type a distance instead.',
   futureTime: "That time hasn't come yet.",
   outdatedReading: 'You have worked a shift since the last reading, {{reading}}. Enter what the odometer shows now.',
+  confirmStartReading: 'Start at {{reading}}?',
   belowLastReading: 'That is below the last reading, {{reading}}. Check the digits.',
   endBeforeStart: "The end can't be before the start.",
   alreadyOpen: 'A shift is already open. End it before you start another.',

@@ -1,6 +1,7 @@
 import { formatReadingInput, parseReading } from '@roadtally/domain/input/reading';
 import type { DistanceUnit } from '@roadtally/domain/records/fields';
 import type { Vehicle } from '@roadtally/domain/records/vehicles';
+import { isBelowLastReading } from '@roadtally/domain/shifts/rules';
 import { type ReactNode, useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +41,7 @@ export function StartReadingField({ form, vehicle, unit }: StartReadingFieldProp
   function getWarning(text: string): string | undefined {
     const typed = parseReading(text, locale);
     if (!typed.ok) return latest?.isOutdated ? t('shifts.outdatedReading', { reading }) : undefined;
-    return typed.value < Math.floor(lastOdometer ?? 0) ? t('shifts.belowLastReading', { reading }) : undefined;
+    return isBelowLastReading(typed.value, lastOdometer) ? t('shifts.belowLastReading', { reading }) : undefined;
   }
 
   const hint = latest === null ? t('shifts.noOdometerHint') : latest && t('shifts.lastReadingHint', { reading });

@@ -25,6 +25,7 @@ import { StartReadingField } from '../components/StartReadingField';
 import { createShiftFormSchema, getShiftFormValues, type ShiftFormValues } from '../data/shift-form';
 import { getUsualShiftMode, getUsualShiftSetup } from '../data/shift-queries';
 import { startShift } from '../data/shift-writes';
+import { useConfirmStartReading } from '../hooks/use-confirm-start-reading';
 
 interface StartShiftFormProps {
   defaultValues: ShiftFormValues;
@@ -37,6 +38,7 @@ function StartShiftForm({ defaultValues, defaultMode }: StartShiftFormProps): Re
   const catalog = useCatalog();
   const { store } = useAccount();
   const { location } = useDevice();
+  const confirmStartReading = useConfirmStartReading();
   const isPro = useIsPro();
   const [selectedMode, setSelectedMode] = useState(defaultMode);
   const [isAccessSheetOpen, setIsAccessSheetOpen] = useState(false);
@@ -47,7 +49,9 @@ function StartShiftForm({ defaultValues, defaultMode }: StartShiftFormProps): Re
     defaultValues,
     onSubmit: async ({ platformIds, vehicleId, startOdometer }, close) => {
       if (mode === 'gps' && (await location.getAccess()) !== 'granted') return setIsAccessSheetOpen(true);
-      const odometerUnit = catalog.vehicles.find(({ id }) => id === vehicleId)?.odometerUnit ?? format.distanceUnit;
+      const shiftVehicle = catalog.vehicles.find(({ id }) => id === vehicleId) ?? null;
+      const odometerUnit = shiftVehicle?.odometerUnit ?? format.distanceUnit;
+      if (mode === 'odometer' && !(await confirmStartReading(startOdometer, shiftVehicle, odometerUnit))) return;
       const shift = await store.write((writer) =>
         startShift(writer, { mode, platformIds, vehicleId, odometerUnit, startOdometer }),
       );

@@ -16,11 +16,11 @@ export function registerTrackingTask({ device: { location }, sessions, stores }:
 
 /** Reconciles now and after each change to a shift or route. Returns the function that unsubscribes. */
 export function startRouteReconciliation(store: Store): () => void {
-  function reconcile(): void {
+  function runReconciliation(): void {
     store.write(reconcileRoutes).catch(console.error);
   }
-  reconcile();
+  runReconciliation();
   return store.subscribe(({ topics }) => {
-    if (topics.has('shift') || topics.has('shiftRoute')) reconcile();
+    if (topics.has('shift') || topics.has('shiftRoute')) runReconciliation();
   });
 }
