@@ -181,3 +181,7 @@ it('averages per week from the first record', async () => {
   const user = await createUserWith([buildIncome(10_000, { date: getInstant('06-04T09:00') })]);
   expect(await getAnswer('average income per week this year', { user })).toMatch(/^[^\n]*\$50\.00/);
 });
+
+it('says when a compared period is still running', async () => {
+  expect(await getAnswer('fuel this month vs last month')).toContain("The current month isn't over yet.");
+});

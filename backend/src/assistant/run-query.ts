@@ -9,7 +9,7 @@ import { loadBudgetSpending, loadGoalSums } from './summary/planning-summary';
 import { describeBriefComparison, describeComparison, describeParts, describeSum } from './wording/comparisons';
 import type { Formatter } from './wording/formatter';
 import { describeBreakdown, describeRankings } from './wording/groups';
-import { listNotes, listRankingNotes } from './wording/notes';
+import { listComparisonNotes, listNotes, listRankingNotes } from './wording/notes';
 import { describeScope, describeSideName } from './wording/phrases';
 import { describeGoals, describeLimits } from './wording/planning';
 import { describeLatestShift, describeShare, describeTotals } from './wording/totals';
@@ -109,7 +109,7 @@ async function runComparison(query: QueryOf<'comparison'>, context: QueryContext
   const shifts = groups.flatMap((group) => group.shifts);
   return {
     lines: (await Promise.all(sections)).flat(),
-    notes: listNotes(metrics, shifts, selection.platforms !== null),
+    notes: [...listComparisonNotes(query, context.today), ...listNotes(metrics, shifts, selection.platforms !== null)],
   };
 }
 

@@ -1,3 +1,4 @@
+import { isInPeriod } from '@roadtally/domain/time/periods';
 import { getShiftDistanceM } from '@roadtally/domain/totals/shift-measures';
 
 import { dependsOnShifts, type Metric, type QueryOf } from '../query';
@@ -31,4 +32,10 @@ export function listRankingNotes({ rankings, dimension }: QueryOf<'ranking'>): s
     ? ` Part of a ${dimension} is ranked lowest only when no whole one has records.`
     : '';
   return [`A ${dimension} with none recorded is left out.${partialNote}`];
+}
+
+/** A running period has had fewer days than the finished one that it is compared with. */
+export function listComparisonNotes({ sides, axis, isSum }: QueryOf<'comparison'>, today: Date): string[] {
+  const runningKind = sides.find(({ range }) => isInPeriod(today, range))?.range.kind;
+  return axis === 'range' && !isSum && runningKind ? [`The current ${runningKind} isn't over yet.`] : [];
 }
