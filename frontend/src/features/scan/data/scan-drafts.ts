@@ -78,14 +78,12 @@ export async function createDraft(
   const replacedDraft = replacedId === undefined ? null : await findDraft(store.db, replacedId);
   await importRecordFile(directory, temporaryUri, 'attachment', columns.id, () =>
     store.write(async (writer) => {
-      await writer.tx
-        .insert(scanDrafts)
-        .values({
-          ...columns,
-          status: 'pending',
-          capturedAt: writer.now.toISOString(),
-          edits: replacedDraft?.kind === columns.kind ? replacedDraft.edits : null,
-        });
+      await writer.tx.insert(scanDrafts).values({
+        ...columns,
+        status: 'pending',
+        capturedAt: writer.now.toISOString(),
+        edits: replacedDraft?.kind === columns.kind ? replacedDraft.edits : null,
+      });
       writer.markChanged('scanDraft');
     }),
   );
