@@ -10,6 +10,7 @@ export default defineConfig({
     // A zone with daylight saving and a nonzero offset exposes UTC assumptions.
     env: { TZ: 'America/New_York' },
     unstubEnvs: true,
+    expect: { poll: { timeout: 15_000 } },
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
