@@ -1,5 +1,5 @@
 import type { Entity, RecordOf } from '@roadtally/domain/records/entities';
-import { and, eq, getTableColumns, isNotNull, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { and, type Column, eq, getTableColumns, isNotNull, type Placeholder, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Database } from './client';
@@ -14,8 +14,12 @@ function getRecordColumns(entity: Entity): Record<string, PgColumn> {
   return columns;
 }
 
+export function matchAny(column: Column, ids: string[] | Placeholder): SQL {
+  return sql`${column} = any(${sql.param(ids)}::uuid[])`;
+}
+
 export function matchIds(entity: Entity, ids: string[] | Placeholder): SQL {
-  return sql`${RECORD_TABLES[entity].id} = any(${sql.param(ids)}::uuid[])`;
+  return matchAny(RECORD_TABLES[entity].id, ids);
 }
 
 /** Selects the user's records that match `condition`, tombstones included. */

@@ -28,6 +28,11 @@ export interface LimitStatus extends LimitUsage {
   projectedMinor: number | null;
 }
 
+/** A limit without a category covers all expenses. */
+export function coversCategory(budget: Budget, categoryId: string | null): boolean {
+  return budget.categoryId === null || budget.categoryId === categoryId;
+}
+
 function getLimitState(remainingMinor: number, isAtAlert: boolean): LimitState {
   if (remainingMinor < 0) return 'over';
   if (remainingMinor === 0) return 'reached';

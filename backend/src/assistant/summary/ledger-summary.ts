@@ -6,6 +6,7 @@ import { getISODay } from 'date-fns/getISODay';
 import { and, type Column, eq, gte, isNull, lt, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/client';
+import { matchAny } from '../../db/record-queries';
 import { transactions } from '../../db/schema/ledger';
 import { shifts } from '../../db/schema/shifts';
 import { matchTransactions, MONEY_SUM_COLUMNS } from '../../db/totals-queries';
@@ -48,10 +49,6 @@ function selectDayIndex(instant: Column, days: LocalDay[]): SQL.Aliased<number> 
   if (days.length === 0) return sql<number>`0`.as('day_index');
   const dayStarts = sql.param(days.map((day) => new Date(day.startMs).toISOString()));
   return sql<number>`width_bucket(${instant}, ${dayStarts}::timestamptz[]) - 1`.as('day_index');
-}
-
-function matchAny(column: Column, ids: string[]): SQL {
-  return sql`${column} = any(${sql.param(ids)}::uuid[])`;
 }
 
 /** Applies `filter` to transactions of `type` and keeps all others. */

@@ -1,4 +1,5 @@
 import type { GoalProgress } from '@roadtally/domain/goals/progress';
+import { coversCategory } from '@roadtally/domain/limits/status';
 import type { Budget } from '@roadtally/domain/records/planning';
 import { getPeriod, getTimeRange, type Period } from '@roadtally/domain/time/periods';
 import { addMoneySums } from '@roadtally/domain/totals/totals';
@@ -31,7 +32,7 @@ export async function loadBudgetSpending(source: SummarySource, date: Date): Pro
     return userBudgets
       .filter((budget) => budget.period === kind)
       .map((budget) => {
-        const budgetRows = rows.filter((row) => budget.categoryId === null || row.groupId === budget.categoryId);
+        const budgetRows = rows.filter((row) => coversCategory(budget, row.groupId));
         return { budget, period, spentMinor: addMoneySums(budgetRows).expenseMinor };
       });
   });

@@ -4,7 +4,7 @@ import { CONFIDENCE_THRESHOLD, type ExtractedField } from '@roadtally/domain/sca
 export const CONFIDENCE = {
   /** Independent evidence agrees, such as a sum or a second occurrence. */
   confirmed: 0.97,
-  /** Read once, but legibly, plausibly and with no secondBest. */
+  /** Read once, but legibly, plausibly and with no close alternative. */
   clear: 0.85,
   /** The best of several candidates, or read with a doubtful character. */
   likely: 0.6,

@@ -1,5 +1,5 @@
 import { getLimitForPeriod } from '@roadtally/domain/limits/history';
-import { getLimitUsage, type LimitUsage } from '@roadtally/domain/limits/status';
+import { coversCategory, getLimitUsage, type LimitUsage } from '@roadtally/domain/limits/status';
 import type { Budget } from '@roadtally/domain/records/planning';
 import { getPeriod, isInPeriod, type Period } from '@roadtally/domain/time/periods';
 
@@ -11,10 +11,6 @@ import { findRecord } from '@/db/records';
 type LimitBaseline = LimitSpending & { period: Period; limitMinor: number };
 
 export type LimitImpact = LimitUsage & { budget: Budget; period: Period };
-
-function coversCategory(budget: Budget, categoryId: string | null): boolean {
-  return budget.categoryId === null || budget.categoryId === categoryId;
-}
 
 /** Lists the limits that applied on `date`, leaving out the stored version of `transactionId`. */
 export async function listLimitBaselines(

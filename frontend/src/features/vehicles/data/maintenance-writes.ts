@@ -1,8 +1,7 @@
+import type { Category } from '@roadtally/domain/records/ledger';
 import type { MaintenanceRecord } from '@roadtally/domain/records/vehicles';
-import { eq } from 'drizzle-orm';
 
 import { findRecord, listRecords } from '@/db/records';
-import { categories } from '@/db/schema/ledger';
 import { RecordDeletedError, type Writer } from '@/db/writer';
 
 import { resolveExpenseLink } from './expense-links';
@@ -11,6 +10,11 @@ export type MaintenanceFields = Pick<
   MaintenanceRecord,
   'vehicleId' | 'date' | 'odometer' | 'serviceType' | 'costMinor' | 'note' | 'attachmentId'
 >;
+
+/** The category of a new maintenance expense. */
+export function selectMaintenanceCategoryId(categories: Category[]): string | null {
+  return categories.find(({ kind }) => kind === 'maintenance')?.id ?? null;
+}
 
 /** Creates, updates or deletes the expense of the maintenance record `id`, and returns its id if it has one. */
 async function writeLinkedExpense(
@@ -31,12 +35,11 @@ async function writeLinkedExpense(
     await writer.update('transaction', expenseId, { amountMinor: costMinor, date, note });
     return expenseId;
   }
-  const [category] = await listRecords(writer.tx, 'category', eq(categories.kind, 'maintenance'));
   await writer.save('transaction', expenseId, {
     type: 'expense',
     amountMinor: costMinor,
     date,
-    categoryId: category?.id ?? null,
+    categoryId: selectMaintenanceCategoryId(await listRecords(writer.tx, 'category')),
     vehicleId,
     note: serviceType,
   });

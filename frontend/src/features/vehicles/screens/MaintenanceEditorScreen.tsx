@@ -27,7 +27,7 @@ import {
   type MaintenanceFormValues,
 } from '../data/maintenance-form';
 import { findMaintenanceDetails } from '../data/maintenance-queries';
-import { saveMaintenance } from '../data/maintenance-writes';
+import { saveMaintenance, selectMaintenanceCategoryId } from '../data/maintenance-writes';
 
 interface MaintenanceEditorProps {
   vehicle: Vehicle;
@@ -55,7 +55,7 @@ function MaintenanceEditor({ vehicle, defaultValues, maintenanceId, expenseId }:
   });
 
   const [cost, date] = useWatch({ control, name: ['cost', 'date'] });
-  const category = useCatalog().categories.find(({ kind }) => kind === 'maintenance');
+  const categoryId = selectMaintenanceCategoryId(useCatalog().categories);
 
   return (
     <EditorScreen title={t(isNew ? 'maintenance.add' : 'maintenance.edit')} submission={submission}>
@@ -72,7 +72,7 @@ function MaintenanceEditor({ vehicle, defaultValues, maintenanceId, expenseId }:
       <FormField control={control} name="cost">
         {(field) => <AmountField {...field} label={t('maintenance.cost')} hint={t('maintenance.costHint')} />}
       </FormField>
-      <LimitImpactLine transactionId={expenseId ?? id} amount={cost} categoryId={category?.id ?? null} date={date} />
+      <LimitImpactLine transactionId={expenseId ?? id} amount={cost} categoryId={categoryId} date={date} />
       <FormField control={control} name="date">
         {(field) => <DateTimeField {...field} label={t('terms.dateTime')} />}
       </FormField>
