@@ -37,7 +37,7 @@ test('acceptance 6: a GPS shift records travel with its screen closed and across
 
   await expect(phone.getByTestId('total-distance')).toHaveText('5.6 mi');
   await expect(getRouteImage(phone).locator('polyline')).toBeVisible();
-  expect(await isTracking(phone)).toBe(false);
+  await expect.poll(() => isTracking(phone)).toBe(false);
 });
 
 test('the open shift shows live distance and hands its route to the map', async ({ startDriver, serverUrl }) => {
@@ -84,7 +84,7 @@ test('access reduced during a shift leads to the odometer and keeps the distance
   await phone.fillField('End reading', '520');
 
   await expect(phone.getText('This shift: 29 km')).toBeVisible();
-  expect(await isTracking(phone)).toBe(false);
+  await expect.poll(() => isTracking(phone)).toBe(false);
 });
 
 test('the open shift says so only while no usable fix is arriving', async ({ startDriver }) => {
@@ -127,7 +127,7 @@ test('a shift ended on a second phone gets its distance from the first', async (
   await secondPhone.requestSync();
 
   await expect(secondPhone.getByTestId('total-distance')).toHaveText('9 km');
-  expect(await isTracking(phone)).toBe(false);
+  await expect.poll(() => isTracking(phone)).toBe(false);
 });
 
 test('deleting the open shift stops tracking', async ({ startDriver }) => {

@@ -79,7 +79,7 @@ test('replacing a photo deletes the old file on the phone and the server', async
 
   await expect.poll(() => getResponseStatus(account, oldPath)).toBe(404);
   expect(await getResponseStatus(account, await waitForUpload(account))).toBe(200);
-  expect(await countStoredFiles(phone, account)).toBe(1);
+  await expect.poll(() => countStoredFiles(phone, account)).toBe(1);
 });
 
 test('removing an unsaved photo deletes its temporary file', async ({ startDriver }) => {

@@ -130,7 +130,7 @@ test('Discard leaves no draft, record or file', async ({ startDriver }) => {
 
   await expect(phone.getText('No records yet')).toBeVisible();
   await expect(phone.getByTestId('scan-draft-row')).toBeHidden();
-  expect(await countStoredFiles(phone, account)).toBe(0);
+  await expect.poll(() => countStoredFiles(phone, account)).toBe(0);
 });
 
 test('the scan screens have no accessibility violations', async ({ startDriver }) => {

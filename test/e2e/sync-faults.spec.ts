@@ -60,8 +60,8 @@ test('a lost refresh reply does not sign the driver out', async ({ startDriver }
     await route.fetch();
     await route.abort('connectionreset');
   };
-  await phone.page.route('**/auth/refresh', dropResponse, { times: 1 });
   const failedRefresh = phone.page.waitForEvent('requestfailed', (request) => request.url().endsWith('/auth/refresh'));
+  await phone.page.route('**/auth/refresh', dropResponse, { times: 1 });
 
   await phone.restart();
   await failedRefresh;

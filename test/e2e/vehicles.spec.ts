@@ -89,7 +89,7 @@ test('deleting a vehicle says what goes with it and keeps its expenses and shift
 
   await expect(phone.getText('No vehicles yet')).toBeVisible();
   await expect.poll(() => account.listRecords('transaction')).toMatchObject([{ amountMinor: 8900, vehicleId: null }]);
-  expect(await account.listRecords('shift')).toMatchObject([{ vehicleId: null }]);
+  await expect.poll(() => account.listRecords('shift')).toMatchObject([{ vehicleId: null }]);
 });
 
 test('a past-due document is valid once its expiry date is updated', async ({ startDriver }) => {
