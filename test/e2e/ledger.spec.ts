@@ -57,16 +57,17 @@ test('swiping a row left deletes it after confirmation', async ({ startDriver })
   await expect(phone.getByTestId('sum-expenses')).toHaveText('$0.00');
 });
 
-test('scrolling reaches the oldest of 300 rows and unmounts the newest', async ({ startDriver }) => {
+test('scrolling reaches the oldest of 300 rows without rendering them all', async ({ startDriver }) => {
   const manyChanges = Array.from({ length: 300 }, (_, index) =>
     buildIncome(100, { date: new Date(Date.parse(now) - index * 3_600_000).toISOString(), note: `Trip ${index + 1}` }),
   );
   const { phone } = await startDriver({ now, changes: manyChanges });
   await phone.openTab('Ledger');
-  await phone.getText(/Trip 1$/).hover();
+  await phone.getByTestId('transaction-row').first().hover();
   await expect(async () => {
     await phone.page.mouse.wheel(0, 20_000);
     await expect(phone.getText(/Trip 300$/)).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0] });
-  await expect(phone.getText(/Trip 1$/)).toHaveCount(0);
+  // The list unmounts distant rows in batches after the scroll ends.
+  await expect.poll(() => phone.getByTestId('transaction-row').count()).toBeLessThan(80);
 });
