@@ -21,12 +21,12 @@ afterAll(server.close);
 const expense = buildExpense(5500);
 const expenseId = expense.record.id;
 
-/** The second phone's clock is ahead, so its edits are the later ones. */
-async function createSyncedPhones(changes: Change[]) {
+/** By default the second phone's clock is ahead, so its edits are the later ones. */
+async function createSyncedPhones(changes: Change[], clockOffsetMinutes = 5) {
   const account = await createAccount(server.url);
   await account.pushChanges([...buildOnboardingChanges(account.user.id), ...changes]);
   const first = await createTestPhone(account);
-  const second = await createTestPhone(account, { getNow: () => addMinutes(new Date(), 5) });
+  const second = await createTestPhone(account, { getNow: () => addMinutes(new Date(), clockOffsetMinutes) });
 
   async function syncPhones() {
     for (const phone of [first, second, first, second, first]) await phone.sync();
@@ -92,4 +92,17 @@ test('a removed photo is not restored', async () => {
   await second.store.write((writer) => writer.update('transaction', expenseId, { attachmentId: null }));
   await syncPhones();
   expect(await account.listRecords('transaction')).toMatchObject([{ attachmentId: null }]);
+});
+
+test('two phones that repair competing photos keep the same one', async () => {
+  const { account, first, second, syncPhones } = await createSyncedPhones([expense], 0);
+  await addPhoto(first);
+  await first.sync();
+  const newerPhotoId = await addPhoto(second);
+  await second.sync();
+  // The second phone's repair is still queued when this edit links the older photo again.
+  await first.store.write((writer) => writer.update('transaction', expenseId, { note: 'Shell' }));
+  await syncPhones();
+  expect(await account.listRecords('attachment')).toMatchObject([{ id: newerPhotoId }]);
+  expect(await account.listRecords('transaction')).toMatchObject([{ note: 'Shell', attachmentId: newerPhotoId }]);
 });

@@ -1,11 +1,12 @@
 import { and, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
 
 import { RECORD_TABLES } from '@/db/record-tables';
-import { findRecord } from '@/db/records';
+import { findRecord, listRecords } from '@/db/records';
 import { attachments, categories, transactions } from '@/db/schema/ledger';
 import type { Writer } from '@/db/writer';
 
 const PHOTO_OWNER_ENTITIES = ['transaction', 'maintenanceRecord', 'documentRecord'] as const;
+type PhotoOwnerEntity = (typeof PHOTO_OWNER_ENTITIES)[number];
 
 /** Moves the expenses that a phone added to a category while another phone deleted it. */
 async function moveExpensesOfDeletedCategories(writer: Writer): Promise<void> {
@@ -22,24 +23,29 @@ async function moveExpensesOfDeletedCategories(writer: Writer): Promise<void> {
   }
 }
 
-/** Restores a photo whose link a later edit overwrote, and deletes one whose record is deleted or has another. */
-async function repairPhotoLinks(writer: Writer, entity: (typeof PHOTO_OWNER_ENTITIES)[number]): Promise<void> {
+/** Keeps the newest photo, whichever is linked: phones that see different links would delete each other's. */
+async function keepNewestPhoto(writer: Writer, entity: PhotoOwnerEntity, ownerId: string): Promise<void> {
+  const owner = await findRecord(writer.tx, entity, ownerId);
+  const photos = await listRecords(writer.tx, 'attachment', eq(attachments.ownerId, ownerId));
+  const keptPhoto = owner === null ? undefined : photos.at(-1);
+  if (keptPhoto !== undefined) await writer.update(entity, ownerId, { attachmentId: keptPhoto.id });
+  for (const photo of photos) {
+    if (photo !== keptPhoto) await writer.delete('attachment', photo.id);
+  }
+}
+
+/** Repairs the records that have a photo but are deleted, or whose link to it a later edit overwrote. */
+async function repairPhotoLinks(writer: Writer, entity: PhotoOwnerEntity): Promise<void> {
   const owners = RECORD_TABLES[entity];
   // An owner older than its attachment is not overwritten: the version that links them has not arrived yet.
-  const isLinkOverwritten = sql`${owners.attachmentId} is not ${attachments.id} and ${owners.updatedAt} > ${attachments.createdAt}`;
-  const unlinkedPhotos = await writer.tx
-    .select({ attachmentId: attachments.id, ownerId: attachments.ownerId })
+  const isLinkOverwritten = sql`${owners.attachmentId} is not ${attachments.id} and ${owners.updatedAt} >= ${attachments.createdAt}`;
+  const brokenOwners = await writer.tx
+    .selectDistinct({ id: owners.id })
     .from(attachments)
     .innerJoin(owners, eq(owners.id, attachments.ownerId))
-    .where(and(isNull(attachments.deletedAt), or(isNotNull(owners.deletedAt), isLinkOverwritten)))
-    .orderBy(sql`${attachments.createdAt} desc`, attachments.id);
+    .where(and(isNull(attachments.deletedAt), or(isNotNull(owners.deletedAt), isLinkOverwritten)));
 
-  for (const { attachmentId, ownerId } of unlinkedPhotos) {
-    const owner = await findRecord(writer.tx, entity, ownerId);
-    const currentPhoto = await findRecord(writer.tx, 'attachment', owner?.attachmentId);
-    if (owner !== null && currentPhoto === null) await writer.update(entity, owner.id, { attachmentId });
-    else await writer.delete('attachment', attachmentId);
-  }
+  for (const { id } of brokenOwners) await keepNewestPhoto(writer, entity, id);
 }
 
 /** Records merge one by one, so concurrent edits can break the links between them. Runs after a complete pull. */
