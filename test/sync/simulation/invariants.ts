@@ -13,6 +13,8 @@ import { outbox } from '@/db/schema/local';
 import type { Store } from '@/db/store';
 import { getRangeSummary } from '@/db/totals';
 
+import { isEndedShift } from './random-writes';
+
 type AnyRecord = RecordOf<Entity>;
 
 const ALL_TIME = { startAt: '2000-01-01T00:00:00.000Z', endAt: '2100-01-01T00:00:00.000Z' };
@@ -30,7 +32,7 @@ function assertEqual(actual: unknown, expected: unknown, subject: string) {
 /** Restates the conflict rule without the code under test. It returns several versions when they tie. */
 function listWinningVersions(versions: AnyRecord[]) {
   const tombstones = versions.filter((version) => version.deletedAt !== null);
-  const candidates = tombstones.length > 0 ? tombstones : versions;
+  const candidates = [tombstones, versions.filter(isEndedShift), versions].find((group) => group.length > 0)!;
   const latestTime = Math.max(...candidates.map((version) => Date.parse(version.updatedAt)));
   return candidates.filter((version) => Date.parse(version.updatedAt) === latestTime);
 }
@@ -64,5 +66,25 @@ export async function assertConverged(db: Database, userId: string, stores: Stor
   for (const store of stores) {
     assertEqual((await getRangeSummary(store.db, ALL_TIME, now)).totals, serverTotals, 'Phone and server totals');
     assert.deepEqual(await store.db.select().from(outbox), []);
+  }
+}
+
+/** Asserts that a live photo is linked by its live record, and that a record loses its photos only to a driver. */
+export async function assertPhotosKept(db: Database, userId: string, removedPhotoIds: Set<string>) {
+  const attachments = await selectRecords(db, 'attachment', userId);
+  for (const owner of await selectRecords(db, 'transaction', userId)) {
+    const photos = attachments.filter((attachment) => attachment.ownerId === owner.id);
+    const liveIds = photos.filter((photo) => photo.deletedAt === null).map((photo) => photo.id);
+    const linkedId = owner.deletedAt === null ? owner.attachmentId : null;
+    assert.ok(
+      liveIds.every((id) => id === linkedId),
+      `Transaction ${owner.id} has an unlinked photo`,
+    );
+
+    const newestPhoto = photos
+      .sort((left, right) => `${left.createdAt}${left.id}`.localeCompare(`${right.createdAt}${right.id}`))
+      .at(-1);
+    const mustHavePhoto = owner.deletedAt === null && newestPhoto !== undefined && !removedPhotoIds.has(newestPhoto.id);
+    assert.ok(!mustHavePhoto || liveIds.length === 1, `Transaction ${owner.id} lost all of its photos`);
   }
 }

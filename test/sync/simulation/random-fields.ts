@@ -21,6 +21,7 @@ export function createRandomFields<Name extends Entity>(
   const odometer = drawInt(0, 2_000_000) / 10;
   const odometerUnit = drawItem(['mi', 'km'] as const);
   const vehicleId = drawLink('vehicle');
+  const isShiftOpen = drawBoolean();
 
   const builders: { [Key in Entity]: () => FieldsOf<Key> } = {
     profile: () => ({ currency: drawItem(['USD', 'EUR', 'GBP']), distanceUnit: odometerUnit }),
@@ -31,12 +32,12 @@ export function createRandomFields<Name extends Entity>(
       vehicleId,
       platformIds: [drawLink('platform') ?? createId()],
       mode: 'odometer',
-      status: 'closed',
+      status: isShiftOpen ? 'open' : 'closed',
       startAt: date,
-      endAt: addMinutes(date, drawInt(1, 600)).toISOString(),
+      endAt: isShiftOpen ? null : addMinutes(date, drawInt(1, 600)).toISOString(),
       odometerUnit,
       startOdometer: odometer,
-      endOdometer: odometer + drawInt(0, 3000) / 10,
+      endOdometer: isShiftOpen ? null : odometer + drawInt(0, 3000) / 10,
     }),
     shiftRoute: () => ({ polyline: '_p~iF~ps|U\\_ulL'.repeat(drawInt(1, 20)) }),
     transaction: () => ({

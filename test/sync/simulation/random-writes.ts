@@ -4,7 +4,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { ENTITIES, type Entity } from '@roadtally/domain/records/entities';
 import { type Change, isPullOnlyEntity } from '@roadtally/domain/sync/protocol';
 
-import { listRecords, listRecordsWithTombstones } from '@/db/records';
+import { createAttachment } from '@/db/record-files';
+import { listRecords } from '@/db/records';
 import type { Writer } from '@/db/writer';
 
 import type { Random } from './random';
@@ -14,26 +15,32 @@ const WRITABLE_ENTITIES = ENTITIES.filter((entity) => !isPullOnlyEntity(entity))
 const LINKED_ENTITIES = ['transaction', 'shift', 'vehicle'] as const;
 // One more than fits in a pull page.
 const ROUTE_BATCH_SIZE = 11;
+const PHOTO_REMOVAL_PERCENT = 25;
 
-/** Each function writes through `writer` and returns the versions it wrote. `history` holds all earlier ones. */
-export function createRandomWrites(userId: string, random: Random, history: readonly Change[]) {
+export function isEndedShift(record: object) {
+  return 'status' in record && record.status === 'closed';
+}
+
+/** Each function acts as a driver would. `removedPhotoIds` collects the photos that one removed or replaced. */
+export function createRandomWrites(
+  userId: string,
+  random: Random,
+  history: readonly Change[],
+  removedPhotoIds: Set<string>,
+) {
   const drawLink = (target: Entity) =>
     random.drawItem(history.filter(({ entity }) => entity === target))?.record.id ?? null;
 
-  async function saveRecord(writer: Writer, entity: Entity, id: string) {
-    const record = await writer.save(entity, id, createRandomFields(entity, random, drawLink));
-    return { entity, record } as Change;
-  }
-
   async function createRecord(writer: Writer) {
     const entity = random.drawItem(random.drawBoolean() ? LINKED_ENTITIES : WRITABLE_ENTITIES);
-    return [await saveRecord(writer, entity, entity === 'profile' ? userId : random.createId())];
+    const id = entity === 'profile' ? userId : random.createId();
+    await writer.save(entity, id, createRandomFields(entity, random, drawLink));
   }
 
   async function createRoutes(writer: Writer) {
-    const changes = [];
-    while (changes.length < ROUTE_BATCH_SIZE) changes.push(await saveRecord(writer, 'shiftRoute', random.createId()));
-    return changes;
+    for (let index = 0; index < ROUTE_BATCH_SIZE; index += 1) {
+      await writer.save('shiftRoute', random.createId(), createRandomFields('shiftRoute', random));
+    }
   }
 
   async function drawLiveRecord(writer: Writer, excludedEntity: Entity) {
@@ -45,19 +52,30 @@ export function createRandomWrites(userId: string, random: Random, history: read
   async function editRecord(writer: Writer) {
     const { entity, record } = await drawLiveRecord(writer, 'report');
     if (record === undefined) return createRecord(writer);
-    const change = await saveRecord(writer, entity, record.id);
-    if (isDeepStrictEqual(change.record, record)) return [];
-    assert.ok(change.record.updatedAt > record.updatedAt, 'An edit is not stamped later than the version it replaces');
-    return [change];
+    const fields = createRandomFields(entity, random, drawLink);
+    // No screen reopens an ended shift.
+    if (isEndedShift(record) && !isEndedShift(fields)) return;
+    const edited = await writer.save(entity, record.id, fields);
+    if (isDeepStrictEqual(edited, record)) return;
+    assert.ok(edited.updatedAt > record.updatedAt, 'An edit is not stamped later than the version it replaces');
   }
 
   async function deleteRecord(writer: Writer) {
     const { entity, record } = await drawLiveRecord(writer, 'profile');
-    if (record === undefined) return [];
+    if (record === undefined) return;
+    if (entity === 'attachment') removedPhotoIds.add(record.id);
     await writer.delete(entity, record.id);
-    const [tombstone] = await listRecordsWithTombstones(writer.tx, entity, [record.id]);
-    return [{ entity, record: tombstone } as Change];
   }
 
-  return { createRecord, createRoutes, editRecord, deleteRecord };
+  /** Always picks the first transaction, so that phones often change the same record's photo. */
+  async function changePhoto(writer: Writer) {
+    const [owner] = await listRecords(writer.tx, 'transaction');
+    if (owner === undefined) return;
+    if (owner.attachmentId !== null) removedPhotoIds.add(owner.attachmentId);
+    const attachmentId = random.drawBoolean(PHOTO_REMOVAL_PERCENT) ? null : random.createId();
+    if (attachmentId !== null) await createAttachment(writer, attachmentId, { kind: 'receipt' });
+    await writer.update('transaction', owner.id, { attachmentId });
+  }
+
+  return { createRecord, createRoutes, editRecord, deleteRecord, changePhoto };
 }

@@ -13,7 +13,7 @@ import { createTestClients } from '../../support/test-phone';
 import type { TestServer } from '../../support/test-server';
 import { insertAccount } from './account';
 import { createFaultyNetwork } from './faulty-network';
-import { assertConverged } from './invariants';
+import { assertConverged, assertPhotosKept } from './invariants';
 import { createRandom, type Random } from './random';
 import { createRandomFields } from './random-fields';
 import { createRandomWrites } from './random-writes';
@@ -23,6 +23,7 @@ const PHONE_COUNT = 3;
 const STEPS_PER_PHASE = 25;
 const CONCURRENT_STEP_PERCENT = 30;
 const RESTORE_PERCENT = 20;
+const FINAL_ROUND_COUNT = 4;
 const YEAR_HOURS = 365 * 24;
 const CLOCK_OFFSET_HOURS = [0, 1, -1, YEAR_HOURS, -YEAR_HOURS];
 
@@ -35,17 +36,28 @@ interface Simulation {
   phones: SimulatedPhone[];
   /** Every version that a phone or the server has committed. */
   history: Change[];
+  removedPhotoIds: Set<string>;
   hasRestore: boolean;
 }
 
-function createStepRunner({ db, api, userId, random, clock, phones, history, hasRestore }: Simulation) {
-  const writes = createRandomWrites(userId, random, history);
+function createStepRunner({
+  db,
+  api,
+  userId,
+  random,
+  clock,
+  phones,
+  history,
+  removedPhotoIds,
+  hasRestore,
+}: Simulation) {
+  const writes = createRandomWrites(userId, random, history, removedPhotoIds);
   const network = createFaultyNetwork(api, random, async () => {
     if (random.drawBoolean(CONCURRENT_STEP_PERCENT)) await runStep();
   });
 
-  const createWriteStep = (write: (writer: Writer) => Promise<Change[]>) => (phone: SimulatedPhone) =>
-    phone.runInApp(async (store) => history.push(...(await store.write(write))));
+  const createWriteStep = (write: (writer: Writer) => Promise<void>) => (phone: SimulatedPhone) =>
+    phone.runInApp((store) => store.write(write));
 
   async function syncPhone(phone: SimulatedPhone) {
     if (phone.settings.isOffline) return;
@@ -69,6 +81,7 @@ function createStepRunner({ db, api, userId, random, clock, phones, history, has
     [14, createWriteStep(writes.createRecord)],
     [28, createWriteStep(writes.editRecord)],
     [7, createWriteStep(writes.deleteRecord)],
+    [8, createWriteStep(writes.changePhoto)],
     [1, createWriteStep(writes.createRoutes)],
     [1, appendChatMessage],
     [6, network.deliverDelayedRequest],
@@ -97,10 +110,13 @@ export async function runSimulation(server: TestServer, seed: number, wrapApi = 
   const api = wrapApi(createTestClients(account).api);
   const random = createRandom(seed);
   const clock = { time: Date.parse('2026-06-01T12:00:00Z') };
-  const phones = await Promise.all(Array.from({ length: PHONE_COUNT }, () => createSimulatedPhone(() => clock.time)));
   const history: Change[] = [];
+  const removedPhotoIds = new Set<string>();
+  const phones = await Promise.all(
+    Array.from({ length: PHONE_COUNT }, () => createSimulatedPhone(() => clock.time, history)),
+  );
   const hasRestore = random.drawBoolean(RESTORE_PERCENT);
-  const runSteps = createStepRunner({ db, api, userId, random, clock, phones, history, hasRestore });
+  const runSteps = createStepRunner({ db, api, userId, random, clock, phones, history, removedPhotoIds, hasRestore });
 
   try {
     await runSteps(STEPS_PER_PHASE);
@@ -109,11 +125,14 @@ export async function runSimulation(server: TestServer, seed: number, wrapApi = 
     await restoreBackup?.();
     await runSteps(STEPS_PER_PHASE);
 
-    // The faults end. The first round pushes every outbox, and the second pulls the result.
+    // The faults end. The rounds push every outbox, pull the result, push its repairs and pull those.
     for (const phone of phones) phone.scheduleKill(Infinity);
     const stores = phones.map((phone) => phone.getStore());
-    for (const store of [...stores, ...stores]) await syncRecords(store, api);
+    for (let round = 0; round < FINAL_ROUND_COUNT; round += 1) {
+      for (const store of stores) await syncRecords(store, api);
+    }
     await assertConverged(db, userId, stores, history);
+    await assertPhotosKept(db, userId, removedPhotoIds);
     return history;
   } finally {
     await Promise.all(phones.map((phone) => phone.getStore().close()));
