@@ -1,7 +1,7 @@
 import { getDefaultCategoryId } from '@roadtally/domain/records/default-categories';
 import type { Transaction } from '@roadtally/domain/records/ledger';
 import type { Budget } from '@roadtally/domain/records/planning';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { saveLimit } from '@/features/limits/data/limit-writes';
 import { setReminderKindEnabled } from '@/features/reminders/data/reminder-settings';
@@ -114,5 +114,23 @@ test('no alert is sent while limit alerts are switched off', async () => {
   const phone = await openPhoneWithLimit();
   await phone.store.write((writer) => setReminderKindEnabled(writer, 'limit', false));
   await phone.addExpense(8500);
+  expect(phone.listTitles()).toEqual([]);
+});
+
+test('an alert that failed to show is shown once by the next runs', async () => {
+  const phone = await openPhoneWithLimit();
+  vi.spyOn(phone.notifications, 'schedule').mockRejectedValueOnce(new Error('Scheduler unavailable'));
+  await expect(phone.addExpense(8500)).rejects.toThrow('Scheduler unavailable');
+  await phone.reconcile();
+  await phone.reconcile();
+  expect(phone.listTitles()).toEqual([NEAR_TITLE]);
+});
+
+test('an alert that failed to show is dropped once its period has ended', async () => {
+  const phone = await openPhoneWithLimit();
+  vi.spyOn(phone.notifications, 'schedule').mockRejectedValueOnce(new Error('Scheduler unavailable'));
+  await expect(phone.addExpense(8500)).rejects.toThrow('Scheduler unavailable');
+  phone.clock.now = new Date('2027-04-01T00:00');
+  await phone.reconcile();
   expect(phone.listTitles()).toEqual([]);
 });

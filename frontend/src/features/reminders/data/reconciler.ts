@@ -5,14 +5,21 @@ import type { Topic } from '@/db/database';
 import { GOAL_TOPICS, listGoalProgress } from '@/db/goals';
 import { LIMIT_TOPICS, listLimitStatuses } from '@/db/limits';
 import { listRecords } from '@/db/records';
-import { readSentKeys, recordSentAlert } from '@/db/sent-alerts';
+import { recordSentAlert } from '@/db/sent-alerts';
 import { listOpenShifts } from '@/db/shifts';
 import type { Store } from '@/db/store';
 import type { Writer } from '@/db/writer';
 import type { NotificationRequest, Notifications, PendingNotification } from '@/device/notifications';
 import { hasPendingPages } from '@/sync/pull';
 
-import { getOrSetFirstRunAt, recordDeliveredAlerts, saveScheduledAlerts } from './delivery-history';
+import {
+  getOrSetFirstRunAt,
+  markAlertShown,
+  readCompletedKeys,
+  recordDeliveredAlerts,
+  saveScheduledAlerts,
+  saveUnshownKeys,
+} from './delivery-history';
 import { buildNotificationRequest, type TextContext } from './notification-request';
 import { disabledReminderKinds } from './reminder-settings';
 
@@ -48,18 +55,20 @@ async function claimReminders(writer: Writer, firstRunAt: Date): Promise<Reminde
       openShifts: await listOpenShifts(tx),
     },
     enabledKinds: REMINDER_KINDS.filter((kind) => !disabledKinds.includes(kind)),
-    history: { sentKeys: await readSentKeys(tx), firstRunAt },
+    history: { sentKeys: await readCompletedKeys(tx), firstRunAt },
     now,
   });
   // An expense can arrive pages before the record of its alert, so due alerts wait for the last page.
   if (await hasPendingPages.read(tx)) return plan.pending;
 
   for (const key of plan.keysToRecord) await recordSentAlert(writer, key);
+  const immediateKeys = plan.immediate.map((reminder) => reminder.key);
+  await saveUnshownKeys(writer, immediateKeys);
   return [...plan.immediate, ...plan.pending];
 }
 
 async function applyRequests(
-  { notifications, reschedulesAll, signal }: ReconcilerOptions,
+  { store, notifications, reschedulesAll, signal }: ReconcilerOptions,
   pending: PendingNotification[],
   requests: NotificationRequest[],
 ): Promise<void> {
@@ -73,6 +82,7 @@ async function applyRequests(
     // Replacing an unchanged weekly request could skip a delivery that Android is delaying.
     const isUnchanged = pending.some(({ id, fingerprint }) => id === request.id && fingerprint === request.fingerprint);
     if (reschedulesAll || !isUnchanged) await notifications.schedule(request);
+    if (request.trigger.type === 'immediate') await store.write((writer) => markAlertShown(writer, request.id));
   }
 }
 
