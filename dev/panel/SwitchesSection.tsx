@@ -4,6 +4,7 @@ import { createApiClient, createHttpClient } from '@/api/client';
 import type { Session } from '@/session/session-manager';
 
 import { SERVER_URL } from '../preview/server-url';
+import { useCameraSwitch } from '../stand-ins/browser-photos';
 import { sendLocalReceipt } from '../stand-ins/local-billing';
 import { emitConnectivityEvent, useOfflineSwitch } from '../stand-ins/switchable-network';
 
@@ -17,6 +18,7 @@ function setOffline(isOffline: boolean): void {
 
 export function SwitchesSection(): ReactNode {
   const isOffline = useOfflineSwitch((state) => state.isOffline);
+  const isCameraDenied = useCameraSwitch((state) => state.isDenied);
   const [session] = useState(readSession);
 
   async function setPro(token: string, isPro: boolean): Promise<void> {
@@ -32,6 +34,14 @@ export function SwitchesSection(): ReactNode {
       <h3>Switches</h3>
       <label>
         <input type="checkbox" checked={isOffline} onChange={(event) => setOffline(event.target.checked)} /> Offline
+      </label>{' '}
+      <label>
+        <input
+          type="checkbox"
+          checked={isCameraDenied}
+          onChange={(event) => useCameraSwitch.setState({ isDenied: event.target.checked })}
+        />{' '}
+        Camera refused
       </label>{' '}
       {session && (
         <label>

@@ -1,11 +1,11 @@
 import type { Device } from '@/device/device';
 import { expoHaptics } from '@/device/expo-haptics';
-import { createExpoPhotos } from '@/device/expo-photos';
 import { expoSqlite } from '@/device/expo-sqlite';
 
 import { browserFiles } from '../stand-ins/browser-files';
 import { browserLocation } from '../stand-ins/browser-location';
 import { browserNotifications } from '../stand-ins/browser-notifications';
+import { browserPhotos } from '../stand-ins/browser-photos';
 import { browserPrinter } from '../stand-ins/browser-printer';
 import { browserSecureStore } from '../stand-ins/browser-secure-store';
 import { browserSharing } from '../stand-ins/browser-sharing';
@@ -17,7 +17,7 @@ import { switchableNetwork } from '../stand-ins/switchable-network';
 export const browserDevice: Device = {
   sqlite: expoSqlite,
   haptics: expoHaptics,
-  photos: createExpoPhotos(browserFiles),
+  photos: browserPhotos,
   network: switchableNetwork,
   secureStore: browserSecureStore,
   files: browserFiles,
