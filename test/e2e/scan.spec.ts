@@ -119,6 +119,18 @@ test('retaking an unreadable photo keeps what was typed', async ({ startDriver }
   await expect(phone.getField('Note')).toHaveValue('Airport run');
 });
 
+test('a photo with an uncertain amount can be retaken', async ({ startDriver }) => {
+  const { phone } = await startDriver({ now: SCAN_TIME });
+  await stubExtraction(phone, { amountMinor: createUncertainField(4561) });
+  await scanPhoto(phone);
+  await phone.tapButton('Retake photo');
+
+  await stubExtraction(phone, RECEIPT_FIELDS);
+  await phone.pickPhoto('Take photo', await createBlankJpeg());
+
+  await expect(phone.getField('Amount')).toHaveValue('45.67');
+});
+
 test('Discard leaves no draft, record or file', async ({ startDriver }) => {
   const { phone, account } = await startDriver({ now: SCAN_TIME });
   await stubExtraction(phone, RECEIPT_FIELDS);

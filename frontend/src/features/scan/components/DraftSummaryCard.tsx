@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { getUncertainty } from '@roadtally/domain/scan/confidence';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
@@ -65,6 +66,9 @@ export function DraftSummaryCard({
   const isOdometer = draft.kind === 'odometer';
   const state = getDraftState(draft);
   const hasUncertainFields = state === 'done' && uncertainLabels.length > 0;
+  // Ignores the user's edits, so that the form does not move while they type.
+  const mainField = isOdometer ? draft.fields?.odometer : draft.fields?.amountMinor;
+  const canRetake = state === 'unreadable' || (state === 'done' && getUncertainty(mainField) !== null);
   const { icon, color } = hasUncertainFields ? WARNING_APPEARANCE : STATE_APPEARANCES[state];
   const statusText = hasUncertainFields
     ? t('scan.review.checkFields', { fields: uncertainLabels.join(', ') })
@@ -101,7 +105,7 @@ export function DraftSummaryCard({
               {t(`scan.states.${state}.message`)}
             </Text>
           </Stack>
-          {state === 'unreadable' && (
+          {canRetake && (
             <Button
               variant="secondary"
               size="small"
