@@ -10,6 +10,8 @@ const CONNECTION_TIMEOUT_MS = 20_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 const POOL_SIZE = 10;
+// With the default of 4 MB, grouping 50,000 transactions by day sorts them on disk.
+const WORK_MEMORY = '16MB';
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 /** The pool or an open transaction. */
@@ -43,7 +45,7 @@ export async function connectDatabase(databaseUrl: string, logger: Logger): Prom
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     max: POOL_SIZE,
-    options: '-c TimeZone=UTC -c DateStyle=ISO',
+    options: `-c TimeZone=UTC -c DateStyle=ISO -c work_mem=${WORK_MEMORY}`,
   });
   // An unhandled 'error' event ends the process. The pool only listens while a client is idle.
   pool.on('connect', (client) => client.on('error', (error) => logger.warn({ error }, 'Database connection lost')));
