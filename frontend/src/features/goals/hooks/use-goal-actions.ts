@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { SavingsGoal } from '@roadtally/domain/records/planning';
 import { useTranslation } from 'react-i18next';
 
-import { requestConfirmation } from '@/components/ConfirmationHost';
 import { showToast } from '@/components/ToastHost';
 import { type ActionState, useAction } from '@/hooks/use-action';
+import { useDeletion } from '@/hooks/use-deletion';
 import { useAccount } from '@/session/account';
 
 import { deleteGoal } from '../data/goal-writes';
@@ -22,18 +22,13 @@ export function useSetGoalStatus(goalId: string): ActionState<SavingsGoal['statu
 /** Asks for confirmation, deletes and goes back. */
 export function useDeleteGoal({ id, name }: SavingsGoal): ActionState<void> {
   const { t } = useTranslation();
-  const { store } = useAccount();
   const navigation = useNavigation();
-  return useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('goals.detail.deleteTitle'),
-      message: t('goals.detail.deleteMessage', { name }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await store.write((writer) => deleteGoal(writer, id));
-    showToast(t('goals.detail.deleted'));
-    navigation.goBack();
-  });
+  return useDeletion(
+    () => ({
+      confirmation: { title: t('goals.detail.deleteTitle'), message: t('goals.detail.deleteMessage', { name }) },
+      deleteRecord: (writer) => deleteGoal(writer, id),
+      deletedMessage: t('goals.detail.deleted'),
+    }),
+    navigation.goBack,
+  );
 }

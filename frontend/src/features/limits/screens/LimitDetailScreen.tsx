@@ -3,21 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/Card';
-import { requestConfirmation } from '@/components/ConfirmationHost';
-import { IconButton } from '@/components/IconButton';
+import { DetailActions } from '@/components/DetailActions';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/ToastHost';
 import { TransactionRow } from '@/components/TransactionRow';
 import { LIMIT_TOPICS } from '@/db/limits';
-import { useAction } from '@/hooks/use-action';
 import { useToday } from '@/hooks/use-clock';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { useFormat } from '@/i18n/use-format';
 import type { ScreenProps } from '@/navigation/routes';
-import { useAccount } from '@/session/account';
 
 import { EarlierPeriodRow } from '../components/EarlierPeriodRow';
 import { LimitCard } from '../components/LimitCard';
@@ -31,21 +27,7 @@ function LimitDetail({ details, today }: { details: LimitDetails; today: Date })
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const navigation = useNavigation();
-  const { store } = useAccount();
   const openExpenses = useOpenLimitExpenses(budget);
-
-  const deletion = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('limits.editor.deleteTitle'),
-      message: t('limits.editor.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await store.write((writer) => writer.delete('budget', budget.id));
-    showToast(t('limits.editor.deleted'));
-    navigation.goBack();
-  });
   const seeAllAction = {
     label: t('limits.detail.seeAll', { total: formatNumber(expenseCount) }),
     onPress: () => openExpenses(limit.period),
@@ -55,15 +37,14 @@ function LimitDetail({ details, today }: { details: LimitDetails; today: Date })
     <Screen
       title={t(`limits.card.${budget.period}`)}
       headerActions={
-        <>
-          <IconButton
-            icon="create-outline"
-            color="accent"
-            label={t('limits.edit')}
-            onPress={() => navigation.navigate('LimitEditor', { budgetId: budget.id })}
-          />
-          <IconButton icon="trash-outline" color="danger" label={t('limits.delete')} onPress={deletion.run} />
-        </>
+        <DetailActions
+          editLabel={t('limits.edit')}
+          onEdit={() => navigation.navigate('LimitEditor', { budgetId: budget.id })}
+          deleteLabel={t('limits.delete')}
+          confirmation={{ title: t('limits.editor.deleteTitle'), message: t('limits.editor.deleteMessage') }}
+          deleteRecord={(writer) => writer.delete('budget', budget.id)}
+          deletedMessage={t('limits.editor.deleted')}
+        />
       }
     >
       <LimitCard limit={limit} />

@@ -2,10 +2,10 @@ import type { Report } from '@roadtally/domain/records/reports';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError, ConnectionError } from '@/api/client';
-import { requestConfirmation } from '@/components/ConfirmationHost';
 import { showToast } from '@/components/ToastHost';
 import { useDevice } from '@/device/device';
 import { type ActionState, useAction } from '@/hooks/use-action';
+import { useDeletion } from '@/hooks/use-deletion';
 import { useFormat } from '@/i18n/use-format';
 import { useAccount } from '@/session/account';
 import { resolveRecordFile } from '@/sync/downloads';
@@ -36,18 +36,12 @@ export function useShareReport(report: Report): ActionState<void> {
 
 export function useDeleteReport(reportId: string, onDeleted: () => void): ActionState<void> {
   const { t } = useTranslation();
-  const { store } = useAccount();
-
-  return useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('reports.detail.deleteTitle'),
-      message: t('reports.detail.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await store.write((writer) => writer.delete('report', reportId));
-    showToast(t('reports.detail.deleted'));
-    onDeleted();
-  });
+  return useDeletion(
+    () => ({
+      confirmation: { title: t('reports.detail.deleteTitle'), message: t('reports.detail.deleteMessage') },
+      deleteRecord: (writer) => writer.delete('report', reportId),
+      deletedMessage: t('reports.detail.deleted'),
+    }),
+    onDeleted,
+  );
 }

@@ -6,21 +6,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
-import { requestConfirmation } from '@/components/ConfirmationHost';
-import { IconButton } from '@/components/IconButton';
+import { DetailActions } from '@/components/DetailActions';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/ToastHost';
 import { TotalsCard } from '@/components/TotalsCard';
 import { TransactionRow } from '@/components/TransactionRow';
 import { RouteCard, useLiveRoute } from '@/features/tracking';
-import { useAction } from '@/hooks/use-action';
 import { useNow } from '@/hooks/use-clock';
 import { useFormat } from '@/i18n/use-format';
 import type { ScreenProps } from '@/navigation/routes';
-import { useAccount } from '@/session/account';
 
 import { OpenShiftActions } from '../components/OpenShiftActions';
 import { ELAPSED_TIME_REFRESH_MS } from '../components/OpenShiftCards';
@@ -34,39 +30,27 @@ function ShiftDetail({ shift, sums, transactions }: ShiftDetails): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { store } = useAccount();
   const now = useNow(ELAPSED_TIME_REFRESH_MS);
   const shiftId = shift.id;
   const isOpen = shift.status === 'open';
   const liveRoute = useLiveRoute(shiftId);
   const hasRoute = shift.mode === 'gps' || shift.pointCount > 0;
 
-  const deletion = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('shifts.detail.deleteTitle'),
-      message: t(hasRoute ? 'shifts.detail.deleteRouteMessage' : 'shifts.detail.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await store.write((writer) => deleteShift(writer, shiftId));
-    showToast(t('shifts.detail.deleted'));
-    navigation.goBack();
-  });
-
   return (
     <Screen
       title={isOpen ? t('shifts.openTitle') : format.formatDate(shift.startAt, 'weekdayAndDay')}
       headerActions={
-        <>
-          <IconButton
-            icon="create-outline"
-            color="accent"
-            label={t('shifts.edit')}
-            onPress={() => navigation.navigate('ShiftEditor', { shiftId })}
-          />
-          <IconButton icon="trash-outline" color="danger" label={t('shifts.detail.delete')} onPress={deletion.run} />
-        </>
+        <DetailActions
+          editLabel={t('shifts.edit')}
+          onEdit={() => navigation.navigate('ShiftEditor', { shiftId })}
+          deleteLabel={t('shifts.detail.delete')}
+          confirmation={{
+            title: t('shifts.detail.deleteTitle'),
+            message: t(hasRoute ? 'shifts.detail.deleteRouteMessage' : 'shifts.detail.deleteMessage'),
+          }}
+          deleteRecord={(writer) => deleteShift(writer, shiftId)}
+          deletedMessage={t('shifts.detail.deleted')}
+        />
       }
       footer={
         isOpen ? (

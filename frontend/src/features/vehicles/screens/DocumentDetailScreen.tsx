@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card, Divider } from '@/components/Card';
+import { DetailActions } from '@/components/DetailActions';
 import { IconTile } from '@/components/Icon';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
@@ -21,7 +22,6 @@ import { useStoreQuery } from '@/hooks/use-store-query';
 import { useFormat } from '@/i18n/use-format';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { DetailActions } from '../components/DetailActions';
 import { describeDaysLeft, DOCUMENT_KIND_ICONS, EXPIRY_TONES } from '../components/document-display';
 
 function DocumentDetail({ record }: { record: DocumentRecord }): ReactNode {
@@ -37,13 +37,15 @@ function DocumentDetail({ record }: { record: DocumentRecord }): ReactNode {
 
   const headerActions = (
     <DetailActions
-      keyPrefix="documents"
+      editLabel={t('documents.edit')}
       onEdit={openEditor}
-      deleteConfirmation={{
+      deleteLabel={t('documents.delete')}
+      confirmation={{
         title: t('documents.deleteTitle', { title: record.title }),
         message: t('documents.deleteMessage'),
       }}
       deleteRecord={(writer) => writer.delete('documentRecord', record.id)}
+      deletedMessage={t('documents.deleted')}
     />
   );
 

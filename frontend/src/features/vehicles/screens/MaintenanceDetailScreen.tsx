@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Divider, ListCard } from '@/components/Card';
+import { DetailActions } from '@/components/DetailActions';
 import { Figure } from '@/components/Figure';
 import { IconTile } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
@@ -16,7 +17,6 @@ import { useStoreQuery } from '@/hooks/use-store-query';
 import { useFormat } from '@/i18n/use-format';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { DetailActions } from '../components/DetailActions';
 import { findMaintenanceDetails, type MaintenanceDetails } from '../data/maintenance-queries';
 import { deleteMaintenance } from '../data/maintenance-writes';
 
@@ -33,10 +33,12 @@ function MaintenanceDetail({ record, vehicle }: MaintenanceDetails): ReactNode {
 
   const headerActions = (
     <DetailActions
-      keyPrefix="maintenance"
+      editLabel={t('maintenance.edit')}
       onEdit={() => navigation.navigate('MaintenanceEditor', { maintenanceId: record.id })}
-      deleteConfirmation={{ title: t('maintenance.deleteTitle'), message: deleteMessage }}
+      deleteLabel={t('maintenance.delete')}
+      confirmation={{ title: t('maintenance.deleteTitle'), message: deleteMessage }}
       deleteRecord={(writer) => deleteMaintenance(writer, record.id)}
+      deletedMessage={t('maintenance.deleted')}
     />
   );
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { DetailActions } from '@/components/DetailActions';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { Row } from '@/components/Stack';
@@ -11,7 +12,6 @@ import { useStoreQuery } from '@/hooks/use-store-query';
 import { i18n } from '@/i18n/i18n';
 import type { ScreenProps } from '@/navigation/routes';
 
-import { DetailActions } from '../components/DetailActions';
 import { DocumentsSection } from '../components/DocumentsSection';
 import { MaintenanceSection } from '../components/MaintenanceSection';
 import { VehicleCard } from '../components/VehicleCard';
@@ -35,13 +35,15 @@ function VehicleDetail({ documents, maintenance, ...summary }: VehicleDetails): 
 
   const headerActions = (
     <DetailActions
-      keyPrefix="vehicles"
+      editLabel={t('vehicles.edit')}
       onEdit={() => navigation.navigate('VehicleEditor', { vehicleId })}
-      deleteConfirmation={{
+      deleteLabel={t('vehicles.delete')}
+      confirmation={{
         title: t('vehicles.deletion.title', { name: vehicle.name }),
         message: describeDeletion(maintenance.length, documents.length),
       }}
       deleteRecord={(writer) => deleteVehicle(writer, vehicleId)}
+      deletedMessage={t('vehicles.deleted')}
     />
   );
   const footer = (
