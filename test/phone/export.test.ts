@@ -65,6 +65,10 @@ describe('the transactions CSV', () => {
     ]);
   });
 
+  it('marks a numeric note as text', async () => {
+    expect(await exportRows('transactions', [buildExpense(100, { note: '007' })])).toMatchObject([{ Note: "'007" }]);
+  });
+
   it('lists the oldest transaction first', async () => {
     const changes = [
       buildExpense(3000, { date: '2027-03-02T12:00:00Z' }),

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { describe, expect, it, vi } from 'vitest';
 
-import { createCsvFormat, formatDateCells } from './csv';
+import { createCsvFormat, formatDateCells, formatTextCell } from './csv';
 
 function createFormat(locale = 'en-US', currency = 'USD') {
   return createCsvFormat({ locale, currency, distanceUnit: 'mi' });
@@ -65,5 +65,15 @@ describe('formatDateCells', () => {
   ])('uses the local date and time in %s', (timeZone, instant, expectedCells) => {
     vi.stubEnv('TZ', timeZone);
     expect(formatDateCells(instant)).toEqual(expectedCells);
+  });
+});
+
+describe('formatTextCell', () => {
+  it.each(['007', '1234567890123456789', '3/4', '10:30', '$5', '15%', '-12', '1e5'])('marks %j as text', (text) => {
+    expect(formatTextCell(text)).toBe(`'${text}`);
+  });
+
+  it.each(['', 'Order 007', '...'])('leaves %j unchanged', (text) => {
+    expect(formatTextCell(text)).toBe(text);
   });
 });

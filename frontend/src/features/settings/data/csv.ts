@@ -20,6 +20,7 @@ interface CsvFormat {
 const BYTE_ORDER_MARK = '\uFEFF';
 // Papa Parse's own pattern misses multi-line text, and would turn a negative number into text.
 const FORMULA_PATTERN = /^(?!-\d+(?:[.,]\d+)?$)[=+\-@\t\r]/;
+const NUMERIC_TEXT_PATTERN = /^(?=\D*\d)[\d\s.,:/%()$€£¥eE+-]+$/;
 // LibreOffice splits on all three by default, whichever one the file uses.
 const ANY_DELIMITER = /[,;\t]/;
 // These regions separate lists with a semicolon although they write a decimal point.
@@ -30,6 +31,11 @@ export function formatDateCells(instant: string | null): string[] {
   if (instant === null) return ['', ''];
   // Unlike lightFormat, formatISO9075 does not parse a pattern for each row.
   return formatISO9075(new Date(instant)).slice(0, 'YYYY-MM-DD HH:mm'.length).split(' ');
+}
+
+/** Without the apostrophe, a spreadsheet rounds a long order number and turns "3/4" into a date. */
+export function formatTextCell(text = ''): string {
+  return NUMERIC_TEXT_PATTERN.test(text) ? `'${text}` : text;
 }
 
 /** Uses the delimiter and decimal separator that a spreadsheet in `locale` expects. */

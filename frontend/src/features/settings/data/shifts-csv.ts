@@ -11,7 +11,7 @@ import { shifts } from '@/db/schema/shifts';
 import { MONEY_SUM_COLUMNS } from '@/db/totals';
 import { i18n } from '@/i18n/i18n';
 
-import { createCsvFormat, type ExportSettings, formatDateCells } from './csv';
+import { createCsvFormat, type ExportSettings, formatDateCells, formatTextCell } from './csv';
 
 const HEADER_KEYS = [
   'exportColumns.startDate',
@@ -61,8 +61,8 @@ export async function buildShiftsCsv(db: Database, settings: ExportSettings, now
       csv.formatDecimal(shift.startOdometer),
       csv.formatDecimal(shift.endOdometer),
       shift.odometerUnit,
-      catalog.vehicles.find(({ id }) => id === shift.vehicleId)?.name,
-      formatPlatformNames(catalog, shift.platformIds),
+      formatTextCell(catalog.vehicles.find(({ id }) => id === shift.vehicleId)?.name),
+      formatTextCell(formatPlatformNames(catalog, shift.platformIds)),
       csv.formatAmount(totals.incomeMinor),
       csv.formatAmount(totals.expenseMinor),
       csv.formatAmount(totals.netMinor),

@@ -5,7 +5,7 @@ import type { Database } from '@/db/database';
 import { transactions } from '@/db/schema/ledger';
 import { i18n } from '@/i18n/i18n';
 
-import { createCsvFormat, type ExportSettings, formatDateCells } from './csv';
+import { createCsvFormat, type ExportSettings, formatDateCells, formatTextCell } from './csv';
 
 const HEADER_KEYS = [
   'exportColumns.date',
@@ -34,10 +34,10 @@ export async function buildTransactionsCsv(db: Database, settings: ExportSetting
     record.type,
     csv.formatAmount(record.type === 'income' ? record.amountMinor : -record.amountMinor),
     settings.currency,
-    platformsById[record.platformId ?? '']?.name,
-    categoriesById[record.categoryId ?? '']?.name,
-    vehicles.find(({ id }) => id === record.vehicleId)?.name,
-    record.note,
+    formatTextCell(platformsById[record.platformId ?? '']?.name),
+    formatTextCell(categoriesById[record.categoryId ?? '']?.name),
+    formatTextCell(vehicles.find(({ id }) => id === record.vehicleId)?.name),
+    formatTextCell(record.note),
     record.source,
     record.shiftId ?? '',
     record.id,
