@@ -101,6 +101,7 @@ it.each(
     'What share of my income came from Uber last week?': /40% of your income.*\$120\.00 of \$300\.00/s,
     'What is left of my fuel limit?': 'You have $70.00 left of your monthly limit on Fuel: $30.00 of $100.00 (30%)',
     'Did I go over my fuel limit in May?': "You're $10.00 over your monthly limit on Fuel: $60.00 of $50.00",
+    'What was my fuel limit last week?': 'You have a monthly limit for that, so ask about one month.',
     'How much have I saved for tax?': 'Tax: $250.00 saved of $1,000.00 (25%), $750.00 to go.',
     'How much did I save in May?': 'You saved $300.00 in May 2026.',
   }),

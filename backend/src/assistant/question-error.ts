@@ -7,6 +7,7 @@ export type QuestionErrorCode =
   | 'ambiguousDate'
   | 'invalidDate'
   | 'future'
+  | 'otherLimitPeriod'
   | 'expensesByPlatform';
 
 /** Thrown when a question must not be answered with a figure. `phrase` is the text that caused it. */

@@ -6,6 +6,7 @@ import { constructFrom } from 'date-fns/constructFrom';
 import { transpose } from 'date-fns/transpose';
 
 import type { QueryOf } from '../query';
+import { QuestionError } from '../question-error';
 import type { BudgetSpending, GoalSums } from '../summary/planning-summary';
 
 export type LimitResult = BudgetSpending & LimitUsage;
@@ -13,16 +14,23 @@ export type GoalResult = GoalProgress & Pick<GoalSums, 'addedMinor'>;
 
 /** Returns the limits on the named categories, most used first; only those of `query.kind` if there are any. */
 export function computeLimits(query: QueryOf<'limits'>, spending: BudgetSpending[], today: Date): LimitResult[] {
-  const results = spending
-    .filter(({ budget }) => query.categories?.ids.includes(budget.categoryId ?? '') ?? true)
+  const namedSpending = spending.filter(
+    ({ budget }) => query.categories?.ids.includes(budget.categoryId ?? '') ?? true,
+  );
+  const results = namedSpending
     .flatMap((item) => {
       const limitMinor = getLimitForPeriod(item.budget, item.period, today);
       return limitMinor === null ? [] : { ...item, ...getLimitUsage({ ...item.budget, limitMinor }, item.spentMinor) };
     })
     .sort((left, right) => right.percent - left.percent);
   const resultsOfKind = results.filter(({ period }) => period.kind === query.kind);
-  const isPastPeriod = query.date < today;
-  return resultsOfKind.length > 0 || isPastPeriod ? resultsOfKind : results;
+  if (resultsOfKind.length > 0) return resultsOfKind;
+  if (query.date >= today) return results;
+
+  // A past month has no single figure for a weekly limit.
+  const otherLimit = namedSpending.find(({ period }) => period.kind !== query.kind);
+  if (otherLimit !== undefined) throw new QuestionError('otherLimitPeriod', otherLimit.period.kind);
+  return [];
 }
 
 /** Returns the named goals, or all that are not archived, furthest along first. */

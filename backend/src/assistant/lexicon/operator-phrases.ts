@@ -96,17 +96,18 @@ export const OPERATOR_PHRASES: LexiconEntry[] = [
     `limit, limits, budget, budgets, budgeted, cap, caps, allowance, overspend, overspent, overspending,
     (left|remaining) to spend, can i (still|) spend`,
   ],
+  [{ marker: 'goal' }, 'goal, goals, target, targets, fund, funds, pot, pots'],
   [
-    { marker: 'goal' },
-    `goal, goals, target, targets, savings, saving, save, saved, (saved|saving) up, fund, funds, pot, pots,
-    (put|set) (aside|away), (put|paid) (toward|towards), contributed, contribute, contributions`,
+    { marker: 'saving' },
+    `savings, saving, save, saved, (saved|saving) up, (put|set) (aside|away), (put|paid) (toward|towards), contributed,
+    contribute, contributions, (i add|added|put) (to|in|into) my (goal|goals)`,
   ],
-  [{ marker: 'remainder' }, 'left, left over, remaining, remains, exceed, exceeded, blown, used up, room'],
+  [{ marker: 'remainder' }, 'left, left over, remaining, remains, exceed, exceeded, room'],
   [
     { marker: 'progress' },
     `progress, status, close, closest, near, nearly, on track, to go, still,
     (before|until) (i|) (hit|hitting|reach|reaching|exceed),
     how far (am i|along|off|away|from|until|to|into|over|under), coming along, reach, reached, reaching, hit, hitting,
-    met, under, within, need, needed, due, short, complete, finished, funded, balance`,
+    met, under, within, need, needed, due, short, complete, finished, funded, balance, blown, used up`,
   ],
 ];

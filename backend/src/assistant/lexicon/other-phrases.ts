@@ -55,7 +55,8 @@ const UNSUPPORTED = `not, no, never, didnt, dont, havent, wasnt, isnt, cant, won
   dead, empty, waiting, walking, packing, parked, charged, charges, changing, learn, learned, sending, speeding, speed,
   (what|how) about, how do i, how long have i been, may i, calculated, (on|from|for|with|of) (that|it), mind, hear,
   ours, drivers, driver, rider, riders, worker, workers, country, lost, eats, eat, (all|any|every) other,
-  (the|and|versus|to|than|with|or) other (expenses|costs|spending|things|stuff)`;
+  (the|and|versus|to|than|with|or) other (expenses|costs|spending|things|stuff),
+  (a|per) weekend, (average|typical) payout`;
 
 /** A platform that the user has not added must not be corrected to another word (Shipt, shift). */
 const PLATFORM_NAMES = 'uber, lyft, bolt, wolt, shipt, spark, grab, skip, flex, stuart, roadie, favor, porter, veho';

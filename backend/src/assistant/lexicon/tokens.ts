@@ -23,6 +23,7 @@ export type Marker =
   | 'preposition'
   | 'progress'
   | 'remainder'
+  | 'saving'
   | 'share'
   | 'source'
   | 'versus'

@@ -57,7 +57,9 @@ export function mergeNames(items: NamedIds[]): NamedIds {
 function listSpellings(name: string): string[] {
   const phrase = normalizeText(name);
   const otherNumber = phrase.endsWith('s') ? phrase.slice(0, -1) : `${phrase}s`;
-  return [phrase, otherNumber, phrase.replaceAll(' ', ''), normalizeText(name.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'))];
+  const splitPhrase = normalizeText(name.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'));
+  const regionalPhrases = [phrase.replace(/\btyre/, 'tire'), phrase.replace(/\btire/, 'tyre')];
+  return [phrase, otherNumber, phrase.replaceAll(' ', ''), splitPhrase, ...regionalPhrases];
 }
 
 function indexPhrases<Item extends NamedRecord>(

@@ -64,9 +64,10 @@ function parseGroupedQuery(tokens: Token[], selection: Selection, dimension: Dim
     extremes.map((extreme) => ({ metric, order: resolveOrder(extreme, metric) })),
   );
   // "My biggest expense" can mean a category or one purchase.
-  const isBiggestExpense =
-    dimension === 'category' && !hasType(tokens, 'dimension', 'per') && extremes.includes('highest');
-  if (isBiggestExpense) rankings.push({ metric: { measure: 'largestExpense', per: null }, order: 'highest' });
+  const canMeanPurchase = dimension === 'category' && !hasType(tokens, 'dimension', 'per');
+  assertSupported(!(canMeanPurchase && extremes.includes('lowest') && hasType(tokens, 'measure')));
+  if (canMeanPurchase && extremes.includes('highest'))
+    rankings.push({ metric: { measure: 'largestExpense', per: null }, order: 'highest' });
   return { type: 'ranking', rankings: removeDuplicates(rankings), selection: groupedSelection, dimension };
 }
 

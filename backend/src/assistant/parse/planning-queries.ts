@@ -1,6 +1,6 @@
 import { isInPeriod } from '@roadtally/domain/time/periods';
 
-import { hasOnly, listValues, type Token } from '../lexicon/tokens';
+import { hasMarker, hasOnly, hasType, listValues, type Token } from '../lexicon/tokens';
 import { mergeNames } from '../lexicon/user-names';
 import type { Query } from '../query';
 import { assertSupported } from '../question-error';
@@ -37,12 +37,16 @@ export function parseGoalsQuery(tokens: Token[]): Query {
     hasOnly(
       tokens,
       ['goal', 'range', 'verb', 'comparative', 'superlative'],
-      ['goal', 'progress', 'remainder', 'share', 'when', 'source', 'count', 'overview'],
+      ['goal', 'saving', 'progress', 'remainder', 'share', 'when', 'source', 'count', 'overview'],
     ),
   );
   assertSupported(listValues(tokens, 'verb').every((verb) => verb === 'get'));
   const ranges = listValues(tokens, 'range');
-  assertSupported(ranges.length === 0 || (ranges.length === 1 && hasOnly(tokens, ['goal', 'range', 'verb'], ['goal'])));
+  // "What is my goal for this month?" does not ask what was saved in it.
+  const asksForContributions =
+    (hasMarker(tokens, 'saving') || hasType(tokens, 'goal')) &&
+    hasOnly(tokens, ['goal', 'range', 'verb'], ['goal', 'saving']);
+  assertSupported(ranges.length === 0 || (ranges.length === 1 && asksForContributions));
 
   const goals = listValues(tokens, 'goal');
   return { type: 'goals', goals: goals.length === 0 ? null : mergeNames(goals), range: ranges[0] ?? null };

@@ -17,6 +17,12 @@ function getOperandType(tokens: Token[], marker: 'exclude' | 'after'): 'platform
   const type = operand.platform ? 'platform' : 'category';
   const earlierTokens = tokens.slice(0, index);
   assertSupported(!hasType(earlierTokens, type) && !hasMarker(earlierTokens, marker));
+  // "Without Uber on Lyft" does not exclude Lyft.
+  const hasUnjoinedName = tokens.some(
+    (token, tokenIndex) =>
+      token[type] && tokenIndex > index + 1 && !hasMarker([tokens[tokenIndex - 1] ?? {}], 'and', 'comma', 'versus'),
+  );
+  assertSupported(!hasUnjoinedName);
   return type;
 }
 

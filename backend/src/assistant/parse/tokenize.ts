@@ -8,12 +8,15 @@ import { QuestionError } from '../question-error';
 import { normalizeText } from '../text/normalize';
 import { correctSpelling, FREQUENT_WORDS } from '../text/spelling';
 import { matchPhrase, type PhraseMatch } from './match-phrase';
+import { rewritePhrases } from './rewrite-phrases';
 
 export interface ParseContext extends UserNames, Pick<DateContext, 'today' | 'allTime'> {
   currency: string;
 }
 
 const MIN_YEAR = 1900;
+const MAX_BARE_YEAR_AGE = 10;
+const BARE_YEAR_PATTERN = /(?<!\b(?:in|during|since|year) |\/)\b20\d\d\b(?!\/)/g;
 const FIXED_WORDS = new Set([...[...LEXICON.keys()].flatMap((phrase) => phrase.split(' ')), ...DATE_WORDS]);
 // Correcting a word to a filler drops it silently, as "on covers" would with "cover".
 const TARGET_WORDS = [...[...FIXED_WORDS].filter((word) => !isFiller(LEXICON.get(word))), ...FREQUENT_WORDS];
@@ -44,7 +47,7 @@ function splitIntoWords(question: string, names: NameIndex, currency: string): s
   };
   const words = correctSpelling(normalizeText(question), vocabulary).split(' ');
   const text = words.map((word) => (currencyWords.includes(word) ? 'money' : word)).join(' ');
-  return expandDateEllipses(text.replace('how many money', 'how much money')).split(' ');
+  return expandDateEllipses(rewritePhrases(text)).split(' ');
 }
 
 /** True after "compare" or "difference" until a second side begins. */
@@ -71,6 +74,13 @@ function matchDatePhrase(words: string[], tokens: Token[], context: ParseContext
   }
 }
 
+/** In "did I make over 2000", the number is an amount and not a year. */
+function findAmountError(words: string[], today: Date): QuestionError | undefined {
+  const numbers = words.join(' ').match(BARE_YEAR_PATTERN);
+  const amount = numbers?.find((number) => today.getFullYear() - Number(number) > MAX_BARE_YEAR_AGE);
+  return amount === undefined ? undefined : new QuestionError('unknownWord', amount);
+}
+
 /** Assigns every word to a token and drops fillers. Throws a QuestionError when any word cannot be used. */
 export function tokenizeQuestion(question: string, context: ParseContext): Token[] {
   const names = createNameIndex(context);
@@ -86,7 +96,7 @@ export function tokenizeQuestion(question: string, context: ParseContext): Token
     index += wordCount;
   }
 
-  const error = errors.find(({ code }) => code === 'advice') ?? errors[0];
+  const error = errors.find(({ code }) => code === 'advice') ?? errors[0] ?? findAmountError(words, context.today);
   if (error !== undefined) throw error;
   return tokens;
 }
