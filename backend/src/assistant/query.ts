@@ -78,7 +78,7 @@ export type Query =
       isSum: boolean;
     }
   | { type: 'share'; part: Measure; whole: Measure; selection: Selection }
-  | { type: 'limits'; categories: NamedIds | null; kind: 'week' | 'month' | null; date: Date }
+  | { type: 'limits'; isOverallFirst: boolean; categories: NamedIds | null; kind: 'week' | 'month' | null; date: Date }
   | { type: 'goals'; goals: NamedIds | null; range: DateRange | null };
 
 export type QueryOf<Type extends Query['type']> = Extract<Query, { type: Type }>;

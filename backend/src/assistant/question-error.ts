@@ -7,6 +7,7 @@ export type QuestionErrorCode =
   | 'ambiguousDate'
   | 'invalidDate'
   | 'future'
+  | 'limitOrGoal'
   | 'otherLimitPeriod'
   | 'expensesByPlatform';
 

@@ -14,6 +14,8 @@ export type GoalResult = GoalProgress & Pick<GoalSums, 'addedMinor'>;
 
 /** Returns the limits on the named categories, most used first; only those of `query.kind` if there are any. */
 export function computeLimits(query: QueryOf<'limits'>, spending: BudgetSpending[], today: Date): LimitResult[] {
+  const getPriority = ({ budget }: BudgetSpending): number =>
+    Number(query.isOverallFirst && budget.categoryId === null);
   const namedSpending = spending.filter(
     ({ budget }) => query.categories?.ids.includes(budget.categoryId ?? '') ?? true,
   );
@@ -22,7 +24,7 @@ export function computeLimits(query: QueryOf<'limits'>, spending: BudgetSpending
       const limitMinor = getLimitForPeriod(item.budget, item.period, today);
       return limitMinor === null ? [] : { ...item, ...getLimitUsage({ ...item.budget, limitMinor }, item.spentMinor) };
     })
-    .sort((left, right) => right.percent - left.percent);
+    .sort((left, right) => getPriority(right) - getPriority(left) || right.percent - left.percent);
   const resultsOfKind = results.filter(({ period }) => period.kind === query.kind);
   if (resultsOfKind.length > 0) return resultsOfKind;
   if (query.date >= today) return results;

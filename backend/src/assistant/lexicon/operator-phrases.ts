@@ -93,9 +93,9 @@ export const OPERATOR_PHRASES: LexiconEntry[] = [
   ],
   [
     { marker: 'limit' },
-    `limit, limits, budget, budgets, budgeted, cap, caps, allowance, overspend, overspent, overspending,
-    (left|remaining) to spend, can i (still|) spend`,
+    `limit, limits, budget, budgets, budgeted, cap, caps, allowance, overspend, overspent, overspending`,
   ],
+  [{ marker: 'allowance' }, '(left|remaining) to spend, can i (still|) spend'],
   [{ marker: 'goal' }, 'goal, goals, target, targets, fund, funds, pot, pots'],
   [
     { marker: 'saving' },

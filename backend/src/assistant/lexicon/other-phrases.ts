@@ -11,7 +11,7 @@ const FILLERS = `a, an, the, i, im, ive, id, me, my, mine, we, our, it, its, tha
   lol, again, also, quick question, quick, quickly, kindly, assistant, roadtally, good (morning|afternoon|evening),
   (can|could|would|will) you, do you know, (can|could|may) i (see|get|have|know|ask),
   (id|i would) like (to know|to see|), i (want|need) to (know|see), i wanna (know|see), (i was|) wondering, i wonder,
-  curious, let me (know|see), tell, show, give, gave, gives, list, check, calculate, remind me, (work|figure|find) out,
+  curious, let me (know|see), tell, show, give, gimme, gave, gives, list, check, calculate, remind me, (work|figure|find) out,
   (add|pull|look|total) up, like, look, looks, looking, go, goes, going, gone, went, come, came, comes, logged,
   recorded, tracked, added, entered, i (log|record|track|add|enter), put, put in,
   put on (the|my) (car|bike|van|vehicle), how much of a, (end|ended) up, manage to, managed to, (add|adds|added) up to,
@@ -42,7 +42,7 @@ const ADVICE = `should, shouldnt, shall i, ought, advice, advise, advisable, rec
 
 const NOT_RECORDED = `tip, tips, tipped, bonus, bonuses, surge, promotions, delivery, deliveries, order, orders, trip,
   trips, rides, fare, fares, jobs, batches, blocks, drops, passengers, customers, rating, ratings, gallon, gallons,
-  liter, liters, litre, litres, mpg, cash,
+  liter, liters, litre, litres, mpg, (owe|owes) me, cash,
   (make|made|earn|earned|take|took|) (off|off of|from) me`;
 
 const FUTURE = `will, ill, gonna, going to (make|earn|spend|hit|reach|be), tomorrow, next, forecast, predict,

@@ -8,6 +8,7 @@ export type Verb = 'earn' | 'spend' | 'pay' | 'get' | 'drive' | 'work';
 export type Extreme = Order | 'best' | 'worst';
 export type Marker =
   | 'after'
+  | 'allowance'
   | 'and'
   | 'average'
   | 'breakdown'

@@ -68,6 +68,11 @@ function parseGroupedQuery(tokens: Token[], selection: Selection, dimension: Dim
   assertSupported(!(canMeanPurchase && extremes.includes('lowest') && hasType(tokens, 'measure')));
   if (canMeanPurchase && extremes.includes('highest'))
     rankings.push({ metric: { measure: 'largestExpense', per: null }, order: 'highest' });
+  // One weekday can have been worked more often than another, so their averages are ranked too.
+  const [first] = rankings;
+  if (dimension === 'weekday' && first?.metric.per === null && isMoneyMeasure(first.metric.measure)) {
+    rankings.push({ ...first, metric: { ...first.metric, per: 'day' } });
+  }
   return { type: 'ranking', rankings: removeDuplicates(rankings), selection: groupedSelection, dimension };
 }
 

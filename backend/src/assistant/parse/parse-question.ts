@@ -1,28 +1,31 @@
 import { hasMarker, hasType, listValues, type Token } from '../lexicon/tokens';
-import { dependsOnShifts, type ParsedQuestion, type Query } from '../query';
-import { assertSupported } from '../question-error';
+import type { ParsedQuestion, Query } from '../query';
+import { assertSupported, QuestionError } from '../question-error';
+import { normalizeText } from '../text/normalize';
 import { assertClausesAgree } from './clauses';
 import { resolveUnitRoles } from './grouping';
 import { parseLedgerQuery } from './ledger-query';
-import { parseMetrics } from './metrics';
 import { parseGoalsQuery, parseLimitsQuery } from './planning-queries';
+import { assertQualifiersSupported } from './qualifiers';
 import { parseSelection } from './selection';
 import { isShareQuestion, parseShareQuery } from './share-query';
 import { type ParseContext, tokenizeQuestion } from './tokenize';
 
-const EXCLUSIVE_WORD_PATTERN = /\b(?:only|alone|both|just(?! ?eat))\b/i;
-
-/** A shift counts for each of its platforms, so "shifts with only Uber" has no figure. */
-function assertNoExclusiveShifts(question: string, tokens: Token[]): void {
-  if (!hasType(tokens, 'platform') || !EXCLUSIVE_WORD_PATTERN.test(question)) return;
-  assertSupported(!parseMetrics(tokens).some(dependsOnShifts));
+/** "How much is left for insurance?" can also be about a goal named "Insurance renewal". */
+function assertNoMatchingGoal(tokens: Token[], goals: ParseContext['goals']): void {
+  for (const { name } of listValues(tokens, 'category')) {
+    const hasMatchingGoal = goals.some((goal) => normalizeText(goal.name).includes(normalizeText(name)));
+    if (hasMatchingGoal) throw new QuestionError('limitOrGoal', name);
+  }
 }
 
-function parseQuery(question: string, tokens: Token[], { today, allTime }: ParseContext): Query {
+function parseQuery(question: string, tokens: Token[], { today, allTime, goals }: ParseContext): Query {
   if (hasMarker(tokens, 'goal', 'saving') || hasType(tokens, 'goal')) return parseGoalsQuery(tokens);
   // "How much is left for fuel?" names no limit, but "where is the nearest fuel?" is not about one.
   const impliesLimit = hasMarker(tokens, 'remainder') && hasType(tokens, 'category') && !hasMarker(tokens, 'source');
-  if (hasMarker(tokens, 'limit') || impliesLimit) return parseLimitsQuery(tokens, today);
+  const namesLimit = hasMarker(tokens, 'limit', 'allowance');
+  if (impliesLimit && !namesLimit) assertNoMatchingGoal(tokens, goals);
+  if (namesLimit || impliesLimit) return parseLimitsQuery(tokens, today);
 
   const hasSubject =
     hasType(tokens, 'measure', 'per', 'range', 'platform', 'category', 'dimension', 'weekdays') ||
@@ -30,7 +33,7 @@ function parseQuery(question: string, tokens: Token[], { today, allTime }: Parse
     tokens.some(({ verb }) => verb !== undefined && verb !== 'get');
   assertSupported(hasSubject && !hasMarker(tokens, 'progress', 'remainder'));
   assertClausesAgree(tokens);
-  assertNoExclusiveShifts(question, tokens);
+  assertQualifiersSupported(question, tokens);
 
   const selection = parseSelection(tokens, allTime);
   if (isShareQuestion(tokens)) return parseShareQuery(tokens, selection);

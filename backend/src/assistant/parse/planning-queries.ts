@@ -10,7 +10,7 @@ export function parseLimitsQuery(tokens: Token[], today: Date): Query {
     hasOnly(
       tokens,
       ['category', 'range', 'cadence', 'per', 'verb', 'measure', 'comparative', 'superlative'],
-      ['limit', 'progress', 'remainder', 'share', 'versus', 'count', 'source', 'overview'],
+      ['limit', 'allowance', 'progress', 'remainder', 'share', 'versus', 'count', 'source', 'overview'],
     ),
   );
   assertSupported(listValues(tokens, 'measure').every((measure) => measure === 'expense'));
@@ -28,6 +28,7 @@ export function parseLimitsQuery(tokens: Token[], today: Date): Query {
     type: 'limits',
     categories: categories.length === 0 ? null : mergeNames(categories),
     kind,
+    isOverallFirst: hasMarker(tokens, 'allowance'),
     date: range === undefined || isInPeriod(today, range) ? today : range.start,
   };
 }

@@ -20,7 +20,7 @@ function getErrorCode(question: string, platformNames = ['Uber', 'Lyft']) {
       currency: 'USD',
       platforms: platformNames.map((name) => ({ id: name, name })),
       categories: createDefaultCategories((key) => key),
-      goals: [{ id: 'tax', name: 'Tax' }],
+      goals: ['Tax', 'New phone'].map((name) => ({ id: name, name })),
     });
     return null;
   } catch (error) {
@@ -41,12 +41,13 @@ const QUESTIONS_BY_CODE = {
     how do I add an expense | how much did I earn in euros | fuel vs other expenses | how much may I spend |
     did i spend over 2000 on gas | did i make $2000 | how much do i make a weekend | what was my average payout in may`,
   future: 'how much will I make next week | income in December 2026 | what did I earn this Friday',
+  limitOrGoal: 'how much is left for the phone',
   ambiguousDate: 'what did I make on 5/6 | income on 03/04/2026',
   invalidDate: 'income on February 30 | income on Monday June 9 | income from May 2026 to March 2026',
   expensesByPlatform: 'how much did I spend on Uber | fuel for Lyft | uber fees',
   unsupported: `how many shifts were only uber in may | hours on both uber and lyft | what was my smallest expense |
     what is my goal for this month | how much did insurance pay out | how much did i get for tolls |
-    how much did i make without uber on lyft |
+    how much did i make without uber on lyft | what was my hourly on my best day | miles on my top day in may |
     hello | and uber? | what day is it today | how many platforms do I have | income until March |
     how much did I earn this week and spend last week | how much did I spend in total and on fuel |
     uber this week vs lyft last week | income this week vs uber last week | what did I earn and which day was best |

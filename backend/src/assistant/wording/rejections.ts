@@ -20,6 +20,7 @@ const EXPLANATIONS: Record<Exclude<QuestionErrorCode, 'advice'>, (phrase: string
   ambiguousDate: (phrase) => `“${phrase}” can be read day first or month first. Write the month as a word.`,
   invalidDate: (phrase) => `“${phrase}” doesn't match the calendar. Check the date.`,
   future: () => "That's in the future, and I only know what you've recorded.",
+  limitOrGoal: (name) => `“${name}” can mean a limit or a goal. Add “limit”, or use the goal's full name.`,
   otherLimitPeriod: (kind) => `You have a ${kind}ly limit for that, so ask about one ${kind}.`,
   expensesByPlatform: () => "Expenses are recorded by category, not by platform, so I can't split them that way.",
 };
