@@ -131,6 +131,18 @@ test('a photo with an uncertain amount can be retaken', async ({ startDriver }) 
   await expect(phone.getField('Amount')).toHaveValue('45.67');
 });
 
+test('going back from a retake returns to Review', async ({ startDriver }) => {
+  const { phone } = await startDriver({ now: SCAN_TIME });
+  await stubExtraction(phone, { amountMinor: createUncertainField(4561) });
+  await scanPhoto(phone);
+  await phone.tapButton('Retake photo');
+  await expect(phone.getButton('Take photo')).toBeVisible();
+
+  await phone.tapButton('Back');
+
+  await expect(phone.getField('Amount')).toHaveValue('45.61');
+});
+
 test('Discard leaves no draft, record or file', async ({ startDriver }) => {
   const { phone, account } = await startDriver({ now: SCAN_TIME });
   await stubExtraction(phone, RECEIPT_FIELDS);

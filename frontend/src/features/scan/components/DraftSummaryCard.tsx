@@ -75,7 +75,7 @@ export function DraftSummaryCard({
     : t(`scan.states.${state}.title`);
 
   function retakePhoto(): void {
-    navigation.replace('Scan', { odometerRequest, replacedDraft: { id: draft.id, kind: draft.kind } });
+    navigation.push('Scan', { odometerRequest, replacedDraft: { id: draft.id, kind: draft.kind } });
   }
 
   return (

@@ -48,7 +48,8 @@ function OdometerReviewForm({
   const { edits, saveEdits } = useDraftEdits(draft);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
-  const text = edits.reading ?? formatReadingInput(draft.fields?.odometer?.value ?? null, locale);
+  const extractedReading = draft.fields?.odometer?.value ?? null;
+  const text = edits.reading ?? formatReadingInput(extractedReading, locale);
   const reading = createReadingSchema(locale).safeParse(text);
   const lastReading = { reading: formatReading(lastOdometer, unit) };
 
@@ -65,6 +66,12 @@ function OdometerReviewForm({
     if (reading.success && reading.data < (lastOdometer ?? 0)) return t('scan.odometer.belowLast', lastReading);
     if (draft.fields === null || edits.reading !== undefined) return undefined;
     return describeUncertainty('reading', getUncertainty(draft.fields.odometer));
+  }
+
+  function getHint(): string | undefined {
+    if (extractedReading !== null && extractedReading !== reading.data)
+      return t('scan.review.photoShows', { value: formatReading(extractedReading, unit) });
+    return lastOdometer === null ? undefined : t('scan.odometer.lastReading', lastReading);
   }
   const warning = getWarning();
 
@@ -101,7 +108,7 @@ function OdometerReviewForm({
         value={text}
         onChange={(typedText) => saveEdits({ reading: typedText })}
         autoFocus={autoFocus}
-        hint={lastOdometer === null ? undefined : t('scan.odometer.lastReading', lastReading)}
+        hint={getHint()}
         warning={warning}
         error={isSubmitted ? reading.error?.issues[0]?.message : undefined}
       />

@@ -10,9 +10,8 @@ import { ReadingView } from '../components/ReadingView';
 import { TransactionReview } from '../components/TransactionReview';
 import { findDraft, getDraftState, type ScanDraft } from '../data/scan-drafts';
 
-export function ScanReviewScreen({ route }: ScreenProps<'ScanReview'>): ReactNode {
+function DraftReview({ draftId, odometerRequest }: ScreenProps<'ScanReview'>['route']['params']): ReactNode {
   const { t } = useTranslation();
-  const { draftId, odometerRequest } = route.params;
   const [isTypingRequested, setIsTypingRequested] = useState(false);
   const draftQuery = useStoreQuery({
     key: ['scanDraft', draftId],
@@ -39,4 +38,9 @@ export function ScanReviewScreen({ route }: ScreenProps<'ScanReview'>): ReactNod
   ) : (
     <TransactionReview draft={draft} autoFocus={isTypingRequested} />
   );
+}
+
+export function ScanReviewScreen({ route: { params } }: ScreenProps<'ScanReview'>): ReactNode {
+  // A retake returns here with a new draft.
+  return <DraftReview key={params.draftId} {...params} />;
 }

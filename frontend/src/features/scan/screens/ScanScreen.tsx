@@ -30,7 +30,9 @@ export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>): ReactNod
     const lastOdometer = odometerRequest?.lastOdometer;
     const draftId = await createDraft({ kind, temporaryUri, lastOdometer, replacedId: replacedDraft?.id });
     // The user can go back while the photo is being compressed; the draft is then listed on Home.
-    if (navigation.isFocused()) navigation.replace('ScanReview', { draftId, odometerRequest });
+    if (!navigation.isFocused()) return;
+    if (replacedDraft === undefined) navigation.replace('ScanReview', { draftId, odometerRequest });
+    else navigation.popTo('ScanReview', { draftId, odometerRequest });
   }
 
   return (
