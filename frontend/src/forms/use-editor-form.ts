@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '@/components/ConfirmationHost';
 import { useDevice } from '@/device/device';
 
+import { useCurrentDefaults } from './use-current-defaults';
 import { type SubmitForm, type SubmitFormOptions, useSubmitForm } from './use-submit-form';
 
 /** Leaves the screen without the discard prompt. By default it goes back. */
@@ -43,6 +44,7 @@ export function useEditorForm<Values extends FieldValues, Output>({
     ...options,
     onSubmit: async (values) => !isClosedRef.current && onSubmit(values, closeEditor),
   });
+  useCurrentDefaults(submitForm.form, options.defaultValues);
   const { isDirty } = useFormState({ control: submitForm.control });
 
   usePreventRemove(isDirty, ({ data }) => {

@@ -43,7 +43,7 @@ export function useStoreQuery<Data>({
   });
 }
 
-/** Reads once per mount. Forms use it, so that a sync never replaces what the user is typing. */
+/** Reads once per mount, for a form's starting values. A record's editor uses `useEditorData`. */
 export function useInitialData<Data>(read: (db: Database) => Promise<Data>): UseQueryResult<Data> {
   return useStoreQuery({ key: ['initialData', useId()], topics: [], read });
 }

@@ -12,9 +12,9 @@ import { showToast } from '@/components/ToastHost';
 import { findGoalProgress } from '@/db/goals';
 import { findRecord } from '@/db/records';
 import { EditorScreen } from '@/forms/EditorScreen';
+import { useEditorData } from '@/forms/use-editor-data';
 import { useEditorForm, useRecordId } from '@/forms/use-editor-form';
 import { useAction } from '@/hooks/use-action';
-import { useInitialData } from '@/hooks/use-store-query';
 import { useFormat } from '@/i18n/use-format';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAccount } from '@/session/account';
@@ -94,19 +94,22 @@ function ContributionEditor({ progress, contribution, defaultValues }: Contribut
 
 export function ContributionEditorScreen({ route: { params } }: ScreenProps<'ContributionEditor'>): ReactNode {
   const format = useFormat();
-  const editorProps = useInitialData(async (db): Promise<ContributionEditorProps | null> => {
-    const now = new Date();
-    const progress = await findGoalProgress(db, params.goalId, now);
-    if (progress === null) return null;
-    if ('direction' in params)
-      return { progress, defaultValues: { direction: params.direction, amount: '', date: now.toISOString() } };
+  const editorProps = useEditorData(
+    { isExisting: 'contributionId' in params },
+    async (db): Promise<ContributionEditorProps | null> => {
+      const now = new Date();
+      const progress = await findGoalProgress(db, params.goalId, now);
+      if (progress === null) return null;
+      if ('direction' in params)
+        return { progress, defaultValues: { direction: params.direction, amount: '', date: now.toISOString() } };
 
-    const contribution = await findRecord(db, 'goalContribution', params.contributionId);
-    if (contribution === null) return null;
-    const { amountMinor, date } = contribution;
-    const amount = formatAmountInput(Math.abs(amountMinor), format);
-    return { progress, contribution, defaultValues: { direction: getDirection(amountMinor), amount, date } };
-  });
+      const contribution = await findRecord(db, 'goalContribution', params.contributionId);
+      if (contribution === null) return null;
+      const { amountMinor, date } = contribution;
+      const amount = formatAmountInput(Math.abs(amountMinor), format);
+      return { progress, contribution, defaultValues: { direction: getDirection(amountMinor), amount, date } };
+    },
+  );
   return (
     <QueryScreen title="" query={editorProps}>
       {(props) => <ContributionEditor {...props} />}

@@ -10,9 +10,9 @@ import { findGoalProgress } from '@/db/goals';
 import { useNotificationPrompt } from '@/features/reminders';
 import { EditorScreen } from '@/forms/EditorScreen';
 import { FormField } from '@/forms/FormField';
+import { useEditorData } from '@/forms/use-editor-data';
 import { useEditorForm, useRecordId } from '@/forms/use-editor-form';
 import { useToday } from '@/hooks/use-clock';
-import { useInitialData } from '@/hooks/use-store-query';
 import { useFormat } from '@/i18n/use-format';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAccount } from '@/session/account';
@@ -70,8 +70,10 @@ function GoalEditor({ goal, savedMinor }: GoalEditorProps): ReactNode {
 }
 
 export function GoalEditorScreen({ route: { params } }: ScreenProps<'GoalEditor'>): ReactNode {
-  const editorProps = useInitialData(async (db): Promise<GoalEditorProps | null> =>
-    params === undefined ? { savedMinor: 0 } : findGoalProgress(db, params.goalId, new Date()),
+  const editorProps = useEditorData(
+    { isExisting: params !== undefined },
+    async (db): Promise<GoalEditorProps | null> =>
+      params === undefined ? { savedMinor: 0 } : findGoalProgress(db, params.goalId, new Date()),
   );
   return (
     <QueryScreen title="" query={editorProps}>

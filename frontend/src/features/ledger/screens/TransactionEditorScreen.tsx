@@ -12,9 +12,9 @@ import { saveTransaction } from '@/db/transactions';
 import { PhotoField, writeWithPhoto } from '@/features/photos';
 import { EditorScreen } from '@/forms/EditorScreen';
 import { FormField } from '@/forms/FormField';
+import { useEditorData } from '@/forms/use-editor-data';
 import { useEditorForm, useRecordId } from '@/forms/use-editor-form';
 import { useCatalog } from '@/hooks/use-catalog';
-import { useInitialData } from '@/hooks/use-store-query';
 import { useFormat } from '@/i18n/use-format';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAccount } from '@/session/account';
@@ -96,21 +96,24 @@ function TransactionEditor({ defaultValues, transaction, isDatedByShift }: Trans
 export function TransactionEditorScreen({ route: { params } }: ScreenProps<'TransactionEditor'>): ReactNode {
   const format = useFormat();
   const catalog = useCatalog();
-  const editorProps = useInitialData(async (db): Promise<TransactionEditorProps | null> => {
-    if ('transactionId' in params) {
-      const transaction = await findRecord(db, 'transaction', params.transactionId);
-      if (transaction === null) return null;
-      // Preselects the choice that appears if the user switches the type.
-      const { platformId, categoryId } = await getNewTransactionValues(db, catalog, { type: transaction.type });
-      const hiddenChoice = transaction.type === 'income' ? { categoryId } : { platformId };
-      return { transaction, defaultValues: { ...getTransactionFormValues(transaction, format), ...hiddenChoice } };
-    }
-    const shift = await findRecord(db, 'shift', params.shiftId);
-    return {
-      defaultValues: await getNewTransactionValues(db, catalog, params),
-      isDatedByShift: params.type === 'income' && shift?.status === 'closed',
-    };
-  });
+  const editorProps = useEditorData(
+    { isExisting: 'transactionId' in params },
+    async (db): Promise<TransactionEditorProps | null> => {
+      if ('transactionId' in params) {
+        const transaction = await findRecord(db, 'transaction', params.transactionId);
+        if (transaction === null) return null;
+        // Preselects the choice that appears if the user switches the type.
+        const { platformId, categoryId } = await getNewTransactionValues(db, catalog, { type: transaction.type });
+        const hiddenChoice = transaction.type === 'income' ? { categoryId } : { platformId };
+        return { transaction, defaultValues: { ...getTransactionFormValues(transaction, format), ...hiddenChoice } };
+      }
+      const shift = await findRecord(db, 'shift', params.shiftId);
+      return {
+        defaultValues: await getNewTransactionValues(db, catalog, params),
+        isDatedByShift: params.type === 'income' && shift?.status === 'closed',
+      };
+    },
+  );
 
   return (
     <QueryScreen title="" query={editorProps}>

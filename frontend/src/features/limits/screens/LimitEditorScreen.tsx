@@ -8,8 +8,8 @@ import { showToast } from '@/components/ToastHost';
 import { listRecords } from '@/db/records';
 import { useNotificationPrompt } from '@/features/reminders';
 import { EditorScreen } from '@/forms/EditorScreen';
+import { useEditorData } from '@/forms/use-editor-data';
 import { useEditorForm, useRecordId } from '@/forms/use-editor-form';
-import { useInitialData } from '@/hooks/use-store-query';
 import { useFormat } from '@/i18n/use-format';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAccount } from '@/session/account';
@@ -49,13 +49,16 @@ function LimitEditor({ budget, otherBudgets }: LimitEditorProps): ReactNode {
 }
 
 export function LimitEditorScreen({ route: { params } }: ScreenProps<'LimitEditor'>): ReactNode {
-  const editorProps = useInitialData(async (db): Promise<LimitEditorProps | null> => {
-    const budgets = await listRecords(db, 'budget');
-    if (params === undefined) return { otherBudgets: budgets };
-    const budget = budgets.find(({ id }) => id === params.budgetId);
-    // Two offline phones can create the same scope, and both limits must stay editable.
-    return budget ? { budget, otherBudgets: budgets.filter((other) => !hasSameScope(other, budget)) } : null;
-  });
+  const editorProps = useEditorData(
+    { isExisting: params !== undefined },
+    async (db): Promise<LimitEditorProps | null> => {
+      const budgets = await listRecords(db, 'budget');
+      if (params === undefined) return { otherBudgets: budgets };
+      const budget = budgets.find(({ id }) => id === params.budgetId);
+      // Two offline phones can create the same scope, and both limits must stay editable.
+      return budget ? { budget, otherBudgets: budgets.filter((other) => !hasSameScope(other, budget)) } : null;
+    },
+  );
   return (
     <QueryScreen title="" query={editorProps}>
       {(props) => <LimitEditor {...props} />}

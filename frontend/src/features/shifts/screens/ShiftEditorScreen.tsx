@@ -15,9 +15,9 @@ import { showToast } from '@/components/ToastHost';
 import { findRecord } from '@/db/records';
 import { EditorScreen } from '@/forms/EditorScreen';
 import { FormField } from '@/forms/FormField';
+import { useEditorData } from '@/forms/use-editor-data';
 import { useEditorForm, useRecordId } from '@/forms/use-editor-form';
 import { useCatalog } from '@/hooks/use-catalog';
-import { useInitialData } from '@/hooks/use-store-query';
 import { useFormat } from '@/i18n/use-format';
 import type { ScreenProps, StackNavigation } from '@/navigation/routes';
 import { useAccount } from '@/session/account';
@@ -118,19 +118,22 @@ export function ShiftEditorScreen({ route: { params } }: ScreenProps<'ShiftEdito
   const { t } = useTranslation();
   const { locale } = useFormat();
   const catalog = useCatalog();
-  const editorProps = useInitialData(async (db): Promise<ShiftEditorProps | null> => {
-    if (params !== undefined) {
-      const shift = await findRecord(db, 'shift', params.shiftId);
-      return shift && { shift, defaultValues: getShiftFormValues(shift, locale) };
-    }
-    const times = {
-      startAt: setHours(startOfYesterday(), PAST_SHIFT_HOURS.start).toISOString(),
-      endAt: setHours(startOfYesterday(), PAST_SHIFT_HOURS.end).toISOString(),
-    };
-    return {
-      defaultValues: getShiftFormValues({ ...(await getUsualShiftSetup(db, catalog, new Date())), ...times }, locale),
-    };
-  });
+  const editorProps = useEditorData(
+    { isExisting: params !== undefined },
+    async (db): Promise<ShiftEditorProps | null> => {
+      if (params !== undefined) {
+        const shift = await findRecord(db, 'shift', params.shiftId);
+        return shift && { shift, defaultValues: getShiftFormValues(shift, locale) };
+      }
+      const times = {
+        startAt: setHours(startOfYesterday(), PAST_SHIFT_HOURS.start).toISOString(),
+        endAt: setHours(startOfYesterday(), PAST_SHIFT_HOURS.end).toISOString(),
+      };
+      return {
+        defaultValues: getShiftFormValues({ ...(await getUsualShiftSetup(db, catalog, new Date())), ...times }, locale),
+      };
+    },
+  );
   return (
     <QueryScreen title={t(params ? 'shifts.edit' : 'shifts.addPast')} query={editorProps}>
       {(props) => <ShiftEditor {...props} />}

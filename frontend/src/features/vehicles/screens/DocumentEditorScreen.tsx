@@ -15,9 +15,9 @@ import { PhotoField, writeWithPhoto } from '@/features/photos';
 import { useNotificationPrompt } from '@/features/reminders';
 import { EditorScreen } from '@/forms/EditorScreen';
 import { FormField } from '@/forms/FormField';
+import { useEditorData } from '@/forms/use-editor-data';
 import { useEditorForm, useRecordId } from '@/forms/use-editor-form';
 import { useCatalog } from '@/hooks/use-catalog';
-import { useInitialData } from '@/hooks/use-store-query';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAccount } from '@/session/account';
 
@@ -107,11 +107,14 @@ function DocumentEditor({ defaultValues, documentId }: DocumentEditorProps): Rea
 }
 
 export function DocumentEditorScreen({ route: { params } }: ScreenProps<'DocumentEditor'>): ReactNode {
-  const editorProps = useInitialData(async (db): Promise<DocumentEditorProps | null> => {
-    if ('vehicleId' in params) return { defaultValues: getNewDocumentValues(params.vehicleId) };
-    const record = await findRecord(db, 'documentRecord', params.documentId);
-    return record && { documentId: record.id, defaultValues: getDocumentFormValues(record) };
-  });
+  const editorProps = useEditorData(
+    { isExisting: 'documentId' in params },
+    async (db): Promise<DocumentEditorProps | null> => {
+      if ('vehicleId' in params) return { defaultValues: getNewDocumentValues(params.vehicleId) };
+      const record = await findRecord(db, 'documentRecord', params.documentId);
+      return record && { documentId: record.id, defaultValues: getDocumentFormValues(record) };
+    },
+  );
   return (
     <QueryScreen title="" query={editorProps}>
       {(props) => <DocumentEditor {...props} />}

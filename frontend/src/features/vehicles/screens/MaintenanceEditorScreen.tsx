@@ -13,9 +13,9 @@ import { LimitImpactLine } from '@/features/limits';
 import { PhotoField, writeWithPhoto } from '@/features/photos';
 import { EditorScreen } from '@/forms/EditorScreen';
 import { FormField } from '@/forms/FormField';
+import { useEditorData } from '@/forms/use-editor-data';
 import { useEditorForm, useRecordId } from '@/forms/use-editor-form';
 import { useCatalog } from '@/hooks/use-catalog';
-import { useInitialData } from '@/hooks/use-store-query';
 import { useFormat } from '@/i18n/use-format';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAccount } from '@/session/account';
@@ -98,21 +98,24 @@ function MaintenanceEditor({ vehicle, defaultValues, maintenanceId, expenseId }:
 
 export function MaintenanceEditorScreen({ route: { params } }: ScreenProps<'MaintenanceEditor'>): ReactNode {
   const format = useFormat();
-  const editorProps = useInitialData(async (db): Promise<MaintenanceEditorProps | null> => {
-    if ('vehicleId' in params) {
-      const vehicle = await findRecord(db, 'vehicle', params.vehicleId);
-      return vehicle && { vehicle, defaultValues: getNewMaintenanceValues(new Date()) };
-    }
-    const details = await findMaintenanceDetails(db, params.maintenanceId);
-    if (details === null) return null;
-    const { vehicle, record } = details;
-    return {
-      vehicle,
-      maintenanceId: record.id,
-      expenseId: record.transactionId,
-      defaultValues: getMaintenanceFormValues(record, format),
-    };
-  });
+  const editorProps = useEditorData(
+    { isExisting: 'maintenanceId' in params },
+    async (db): Promise<MaintenanceEditorProps | null> => {
+      if ('vehicleId' in params) {
+        const vehicle = await findRecord(db, 'vehicle', params.vehicleId);
+        return vehicle && { vehicle, defaultValues: getNewMaintenanceValues(new Date()) };
+      }
+      const details = await findMaintenanceDetails(db, params.maintenanceId);
+      if (details === null) return null;
+      const { vehicle, record } = details;
+      return {
+        vehicle,
+        maintenanceId: record.id,
+        expenseId: record.transactionId,
+        defaultValues: getMaintenanceFormValues(record, format),
+      };
+    },
+  );
 
   return (
     <QueryScreen title="" query={editorProps}>

@@ -11,8 +11,8 @@ import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/ToastHost';
 import { EditorScreen } from '@/forms/EditorScreen';
 import { FormField } from '@/forms/FormField';
+import { useEditorData } from '@/forms/use-editor-data';
 import { useEditorForm, useRecordId } from '@/forms/use-editor-form';
-import { useInitialData } from '@/hooks/use-store-query';
 import { useFormat } from '@/i18n/use-format';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAccount } from '@/session/account';
@@ -86,7 +86,7 @@ function VehicleEditor({ initial }: { initial?: VehicleSummary }): ReactNode {
 
 function ExistingVehicleEditor({ vehicleId }: { vehicleId: string }): ReactNode {
   const { t } = useTranslation();
-  const summary = useInitialData((db) => findVehicleSummary(db, vehicleId));
+  const summary = useEditorData({ isExisting: true }, (db) => findVehicleSummary(db, vehicleId));
   return (
     <QueryScreen title={t('vehicles.edit')} query={summary}>
       {(initial) => <VehicleEditor initial={initial} />}
