@@ -72,7 +72,7 @@ test('a bulk update changes only the matching records', async () => {
   const store = await openTestStore();
   await insertChanges(store, [buildExpense(1), buildExpense(2), buildIncome(3)]);
   await store.write((writer) =>
-    writer.updateWhere('transaction', eq(transactions.categoryId, FUEL_ID), { note: 'Moved' }),
+    writer.updateDerivedWhere('transaction', eq(transactions.categoryId, FUEL_ID), { note: 'Moved' }),
   );
   const moved = await listRecords(store.db, 'transaction', eq(transactions.note, 'Moved'));
   expect(moved.map((transaction) => transaction.amountMinor).sort()).toEqual([1, 2]);

@@ -27,7 +27,7 @@ async function restoreOverwrittenDistances(writer: Writer): Promise<void> {
   const conditions = [isNull(shifts.deletedAt), eq(shifts.status, 'closed'), eq(shifts.pointCount, 0)];
   for (const { id, polyline } of await listRoutes(writer.tx, ...conditions)) {
     const path = decodePath(polyline);
-    await writer.update('shift', id, { gpsDistanceM: Math.round(measurePathM(path)), pointCount: path.length });
+    await writer.updateDerived('shift', id, { gpsDistanceM: Math.round(measurePathM(path)), pointCount: path.length });
   }
 }
 

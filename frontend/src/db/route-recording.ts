@@ -48,7 +48,7 @@ async function saveRoute(writer: Writer, { id, endAt }: Shift): Promise<void> {
     .where(and(eq(routePoints.shiftId, id), endAt === null ? undefined : lte(routePoints.t, Date.parse(endAt))))
     .orderBy(routePoints.t);
   if (path.length === 0) return;
-  await writer.update('shift', id, { gpsDistanceM: Math.round(measurePathM(path)), pointCount: path.length });
+  await writer.updateDerived('shift', id, { gpsDistanceM: Math.round(measurePathM(path)), pointCount: path.length });
   await writer.save('shiftRoute', id, { polyline: encodePath(path) });
 }
 

@@ -42,7 +42,7 @@ async function updateLinkedMaintenance(
     expense === null
       ? { costMinor: null, transactionId: null }
       : { costMinor: expense.amountMinor, date: expense.date };
-  for (const record of linkedRecords) await writer.update('maintenanceRecord', record.id, fields);
+  for (const record of linkedRecords) await writer.updateDerived('maintenanceRecord', record.id, fields);
 }
 
 export async function saveTransaction(

@@ -1,8 +1,9 @@
 import { type Entity, type FieldsOf, parseRecord, type RecordOf } from '@roadtally/domain/records/entities';
 import { compareRecords, getNextUpdatedAt } from '@roadtally/domain/sync/versions';
-import { type SQL, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database, Topic } from './database';
+import { RECORD_TABLES } from './record-tables';
 import { findRecord, listRecords, listRecordsWithTombstones, putRecords } from './records';
 import { outbox } from './schema/local';
 
@@ -55,11 +56,23 @@ export class Writer {
     return this.writeNextVersion(entity, previous, fields);
   }
 
-  /** Updates every live record that matches `condition`, with a constant number of statements. */
-  async updateWhere<Name extends Entity>(entity: Name, condition: SQL, fields: Partial<FieldsOf<Name>>): Promise<void> {
+  /**
+   * For a change that follows from another record and that the user did not make. It is stamped just after the
+   * version it replaces, so that any edit from another phone supersedes it.
+   */
+  async updateDerived<Name extends Entity>(entity: Name, id: string, fields: Partial<FieldsOf<Name>>): Promise<void> {
+    await this.updateDerivedWhere(entity, eq(RECORD_TABLES[entity].id, id), fields);
+  }
+
+  /** Applies `updateDerived` to every live record that matches `condition`, with a constant number of statements. */
+  async updateDerivedWhere<Name extends Entity>(
+    entity: Name,
+    condition: SQL,
+    fields: Partial<FieldsOf<Name>>,
+  ): Promise<void> {
     const changedRecords: RecordOf<Name>[] = [];
     for (const previous of await listRecords(this.tx, entity, condition)) {
-      const next = await this.prepareNextVersion(entity, previous, fields);
+      const next = await this.prepareNextVersion(entity, previous, fields, new Date(previous.updatedAt));
       if (next !== previous) changedRecords.push(next);
     }
     if (changedRecords.length > 0) await this.writeVersions(entity, changedRecords);
@@ -91,6 +104,7 @@ export class Writer {
     entity: Name,
     previous: RecordOf<Name>,
     fields: object,
+    editedAt: Date,
   ): Promise<RecordOf<Name>> {
     const { id, createdAt, updatedAt } = previous;
     const definedFields = Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
@@ -98,7 +112,7 @@ export class Writer {
     if (compareRecords(next, previous) === 0) return previous;
 
     await this.replaceAttachment(id, getAttachmentId(previous), getAttachmentId(next));
-    return { ...next, updatedAt: getNextUpdatedAt(updatedAt, this.now) };
+    return { ...next, updatedAt: getNextUpdatedAt(updatedAt, editedAt) };
   }
 
   private async writeNextVersion<Name extends Entity>(
@@ -106,7 +120,7 @@ export class Writer {
     previous: RecordOf<Name>,
     fields: object,
   ): Promise<RecordOf<Name>> {
-    const next = await this.prepareNextVersion(entity, previous, fields);
+    const next = await this.prepareNextVersion(entity, previous, fields, this.now);
     if (next !== previous) await this.writeVersions(entity, [next]);
     return next;
   }

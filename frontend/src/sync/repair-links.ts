@@ -19,7 +19,7 @@ async function moveExpensesOfDeletedCategories(writer: Writer): Promise<void> {
     for (let step = 0; step < replacementIds.size; step += 1) targetId = replacementIds.get(targetId ?? '') ?? targetId;
     const target = await findRecord(writer.tx, 'category', targetId);
     if (target !== null)
-      await writer.updateWhere('transaction', eq(transactions.categoryId, id), { categoryId: target.id });
+      await writer.updateDerivedWhere('transaction', eq(transactions.categoryId, id), { categoryId: target.id });
   }
 }
 
@@ -28,7 +28,7 @@ async function keepNewestPhoto(writer: Writer, entity: PhotoOwnerEntity, ownerId
   const owner = await findRecord(writer.tx, entity, ownerId);
   const photos = await listRecords(writer.tx, 'attachment', eq(attachments.ownerId, ownerId));
   const keptPhoto = owner === null ? undefined : photos.at(-1);
-  if (keptPhoto !== undefined) await writer.update(entity, ownerId, { attachmentId: keptPhoto.id });
+  if (keptPhoto !== undefined) await writer.updateDerived(entity, ownerId, { attachmentId: keptPhoto.id });
   for (const photo of photos) {
     if (photo !== keptPhoto) await writer.delete('attachment', photo.id);
   }

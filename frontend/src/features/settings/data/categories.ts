@@ -42,7 +42,7 @@ export async function listCategoryUsage(db: Database): Promise<CategoryUsage[]> 
 async function moveExpenses(writer: Writer, sourceId: string, targetId: string): Promise<void> {
   const target = await findRecord(writer.tx, 'category', targetId);
   if (target === null) throw new RecordDeletedError('category', targetId);
-  await writer.updateWhere('transaction', eq(transactions.categoryId, sourceId), { categoryId: targetId });
+  await writer.updateDerivedWhere('transaction', eq(transactions.categoryId, sourceId), { categoryId: targetId });
   await writer.update('category', sourceId, { replacementId: targetId });
 }
 

@@ -55,7 +55,7 @@ export async function updateShift(writer: Writer, id: string, fields: Partial<Fi
   const shift = await writer.update('shift', id, fields);
   const previousIncomeDate = previous && getShiftIncomeDate(previous, writer.now);
   for (const transaction of await listRecords(writer.tx, 'transaction', eq(transactions.shiftId, id))) {
-    await writer.update('transaction', transaction.id, {
+    await writer.updateDerived('transaction', transaction.id, {
       vehicleId: transaction.vehicleId === previous?.vehicleId ? shift.vehicleId : transaction.vehicleId,
       date: transaction.date === previousIncomeDate ? getShiftIncomeDate(shift, writer.now) : transaction.date,
     });
