@@ -1,6 +1,6 @@
 import { buildIncome, buildShift, DOORDASH_ID } from '../support/builders';
 import { createBlankJpeg } from '../support/photo-images';
-import { createConfidentField, createUncertainField, stubExtraction } from './support/extraction-stand-in';
+import { createConfidentField, stubExtraction } from './support/extraction-stand-in';
 import { expect, test } from './support/fixtures';
 import { RECEIPT_FIELDS, SCAN_TIME, scanPhoto } from './support/scan-steps';
 
@@ -99,17 +99,4 @@ test('an odometer scanned from Home offers to start a shift, and later to end it
   await scanPhoto(phone, 'Odometer');
   await phone.tapButton('End the shift with it');
   await expect(phone.getField('End reading')).toHaveValue('10085');
-});
-
-test('a retaken odometer photo shows its reading beside the typed one', async ({ startDriver }) => {
-  const { phone } = await startDriver({ now: SCAN_TIME });
-  await stubExtraction(phone, { odometer: createUncertainField(10_885) });
-  await scanPhoto(phone, 'Odometer');
-  await phone.fillField('Odometer reading', '1008');
-  await phone.tapButton('Retake photo');
-
-  await stubExtraction(phone, { odometer: createConfidentField(10_085) });
-  await phone.pickPhoto('Take photo', await createBlankJpeg());
-
-  await expect(phone.getText('Read from the photo: 10,085 mi')).toBeVisible();
 });

@@ -8,3 +8,15 @@ export function countStoredFiles(phone: Phone, account: TestAccount) {
     `account-${account.user.id}`,
   );
 }
+
+/** Blocks writes to the account's directory until the returned function is called. */
+export async function pauseFileWrites({ page }: Phone) {
+  await page.evaluate(() => {
+    const { put } = Cache.prototype;
+    const resumed = new Promise((resolve) => window.addEventListener('resume-file-writes', resolve));
+    Cache.prototype.put = function (request, response) {
+      return resumed.then(() => put.call(this, request, response));
+    };
+  });
+  return () => page.evaluate(() => window.dispatchEvent(new Event('resume-file-writes')));
+}

@@ -37,7 +37,7 @@ const STATE_APPEARANCES: Record<DraftState, StatusAppearance> = {
   unavailable: WARNING_APPEARANCE,
 };
 // An odometer's form has one field, which leaves room for a photo with legible digits.
-const ODOMETER_PHOTO_HEIGHTS = { regular: 220, compact: 130 };
+const ODOMETER_PHOTO_HEIGHTS = { regular: 220, compact: 104 };
 const THUMBNAIL_SIZES = { regular: { width: 112, height: 148 }, compact: { width: 76, height: 100 } };
 
 interface DraftSummaryCardProps {

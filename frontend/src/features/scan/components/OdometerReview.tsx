@@ -9,6 +9,7 @@ import { Button } from '@/components/Button';
 import { ReadingField } from '@/components/NumberFields';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
 import { useDevice } from '@/device/device';
 import { createReadingSchema } from '@/forms/field-schemas';
 import { useAction } from '@/hooks/use-action';
@@ -67,12 +68,6 @@ function OdometerReviewForm({
     if (draft.fields === null || edits.reading !== undefined) return undefined;
     return describeUncertainty('reading', getUncertainty(draft.fields.odometer));
   }
-
-  function getHint(): string | undefined {
-    if (extractedReading !== null && extractedReading !== reading.data)
-      return t('scan.review.photoShows', { value: formatReading(extractedReading, unit) });
-    return lastOdometer === null ? undefined : t('scan.odometer.lastReading', lastReading);
-  }
   const warning = getWarning();
 
   return (
@@ -108,10 +103,13 @@ function OdometerReviewForm({
         value={text}
         onChange={(typedText) => saveEdits({ reading: typedText })}
         autoFocus={autoFocus}
-        hint={getHint()}
+        hint={lastOdometer === null ? undefined : t('scan.odometer.lastReading', lastReading)}
         warning={warning}
         error={isSubmitted ? reading.error?.issues[0]?.message : undefined}
       />
+      {extractedReading !== null && extractedReading !== reading.data && (
+        <Text variant="label">{t('scan.review.photoShows', { value: formatReading(extractedReading, unit) })}</Text>
+      )}
       {destination === null && <Banner message={t('scan.odometer.notUsable')} />}
     </Screen>
   );

@@ -18,7 +18,7 @@ export interface NewDraft {
   kind: ScanKind;
   temporaryUri: string;
   lastOdometer?: number | null;
-  /** A draft to discard; the new one inherits its edits. */
+  /** The draft that is being retaken; the new one inherits its edits. */
   replacedId?: string;
 }
 
@@ -87,5 +87,4 @@ export async function createDraft(
       writer.markChanged('scanDraft');
     }),
   );
-  if (replacedDraft !== null) await discardDraft({ store, directory }, replacedDraft.id);
 }

@@ -10,12 +10,15 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { PhotoSourceButtons } from '@/features/photos';
 import type { ScreenProps } from '@/navigation/routes';
+import { useAccount } from '@/session/account';
 
 import { SCAN_KIND_ICONS } from '../components/draft-labels';
+import { discardDraft } from '../data/scan-drafts';
 import { useCreateDraft } from '../hooks/use-create-draft';
 
 export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>): ReactNode {
   const { t } = useTranslation();
+  const account = useAccount();
   const createDraft = useCreateDraft();
   const { odometerRequest, replacedDraft } = route.params ?? {};
   const [kind, setKind] = useState<ScanKind>(odometerRequest ? 'odometer' : (replacedDraft?.kind ?? 'receipt'));
@@ -31,8 +34,10 @@ export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>): ReactNod
     const draftId = await createDraft({ kind, temporaryUri, lastOdometer, replacedId: replacedDraft?.id });
     // The user can go back while the photo is being compressed; the draft is then listed on Home.
     if (!navigation.isFocused()) return;
-    if (replacedDraft === undefined) navigation.replace('ScanReview', { draftId, odometerRequest });
-    else navigation.popTo('ScanReview', { draftId, odometerRequest });
+    if (replacedDraft === undefined) return navigation.replace('ScanReview', { draftId, odometerRequest });
+    // The earlier draft is discarded only once Review no longer shows it.
+    navigation.popTo('ScanReview', { draftId, odometerRequest });
+    await discardDraft(account, replacedDraft.id);
   }
 
   return (
