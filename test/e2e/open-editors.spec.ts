@@ -1,6 +1,6 @@
 import type { Change } from '@roadtally/domain/sync/protocol';
 
-import { buildChange, buildExpense } from '../support/builders';
+import { buildChange, buildExpense, buildShift } from '../support/builders';
 import { createBlankJpeg } from '../support/photo-images';
 import { buildMaintenanceFields, buildVehicle } from '../support/vehicle-builders';
 import { expect, test } from './support/fixtures';
@@ -85,4 +85,21 @@ test("leaving with changes still asks after another phone's edit", async ({ star
   await phone.tapButton('Back');
 
   await expect(phone.getButton('Keep editing')).toBeVisible();
+});
+
+test('End shift uses a start reading that another phone corrected', async ({ startDriver }) => {
+  const shift = buildShift({ startOdometer: 100_000 });
+  const { phone, account } = await startDriver({ changes: [shift] });
+  const error = phone.getText(/^The end reading can't be below/);
+  await phone.tapButton('End shift');
+  await phone.fillField('End reading', '10085');
+  await phone.tapButton('End shift');
+  await expect(error).toBeVisible();
+
+  await account.pushChanges([buildEdit(shift, { startOdometer: 10_000 })]);
+  await phone.requestSync();
+  await expect(error).toBeHidden();
+  await phone.tapButton('End shift');
+
+  await expect(phone.getByTestId('total-distance')).toHaveText('85 mi');
 });

@@ -22,5 +22,7 @@ export function useCurrentDefaults<Values extends FieldValues, Output>(
     const uneditedNames = names.filter((name) => isEqualJson(form.getValues(name), previousDefaults[name]));
     form.reset(defaultValues, { keepValues: true, keepDirty: true, keepErrors: true, keepIsSubmitted: true });
     for (const name of uneditedNames) form.setValue(name, defaultValues[name], { shouldDirty: true });
+    const hasErrors = names.some((name) => form.getFieldState(name).invalid);
+    if (hasErrors) void form.trigger();
   }, [form, defaultValues]);
 }

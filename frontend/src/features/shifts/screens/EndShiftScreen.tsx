@@ -12,8 +12,8 @@ import { Screen } from '@/components/Screen';
 import { findRecord } from '@/db/records';
 import { recordingShiftId } from '@/db/route-recording';
 import { FormField } from '@/forms/FormField';
+import { useEditorData } from '@/forms/use-editor-data';
 import { useEditorForm } from '@/forms/use-editor-form';
-import { useInitialData } from '@/hooks/use-store-query';
 import { useFormat } from '@/i18n/use-format';
 import type { ScreenProps, StackNavigation } from '@/navigation/routes';
 import { useAccount } from '@/session/account';
@@ -80,7 +80,7 @@ function EndShiftForm({ shift, isRecordedHere }: { shift: Shift; isRecordedHere:
 export function EndShiftScreen({ route, navigation }: ScreenProps<'EndShift'>): ReactNode {
   const { t } = useTranslation();
   const { shiftId } = route.params;
-  const formProps = useInitialData(async (db) => {
+  const formProps = useEditorData({ isExisting: true }, async (db) => {
     const shift = await findRecord(db, 'shift', shiftId);
     return shift && { shift, isRecordedHere: (await recordingShiftId.read(db)) === shiftId };
   });
