@@ -10,7 +10,7 @@ import { reconcileRoutes } from '@/db/route-reconciliation';
 import { saveTransaction } from '@/db/transactions';
 import type { Writer } from '@/db/writer';
 import { deleteCategory } from '@/features/settings/data/categories';
-import { endShift, updateShift } from '@/features/shifts/data/shift-writes';
+import { addShiftIncome, endShift, updateShift } from '@/features/shifts/data/shift-writes';
 import { saveMaintenance } from '@/features/vehicles/data/maintenance-writes';
 
 import { createAccount } from '../support/api';
@@ -131,4 +131,16 @@ test("changing a shift's vehicle keeps another phone's correction of its expense
   await first.write((writer) => updateShift(writer, shift.record.id, { vehicleId: VEHICLE_ID }));
   await syncPhones();
   expect(await account.listRecords('transaction')).toMatchObject([{ amountMinor: 5500 }]);
+});
+
+test("a shift's income follows the later of two moves to another day", async () => {
+  const buildTimes = (day: string) => ({ startAt: `${day}T15:00:00.000Z`, endAt: `${day}T20:00:00.000Z` });
+  const shift = buildShift(buildTimes('2026-01-02'));
+  const { account, first, second, syncPhones } = await createSyncedPhones([shift]);
+  await first.write((writer) => addShiftIncome(writer, shift.record, [{ platformId: null, amountMinor: 20_000 }]));
+  await syncPhones();
+  await first.write((writer) => updateShift(writer, shift.record.id, buildTimes('2026-01-01')));
+  await second.write((writer) => updateShift(writer, shift.record.id, buildTimes('2025-12-31')));
+  await syncPhones();
+  expect(await account.listRecords('transaction')).toMatchObject([{ date: expect.stringMatching(/^2025-12-31/) }]);
 });

@@ -6,6 +6,7 @@ import {
   getShiftIncomeDate,
   type ShiftReadings,
 } from '@roadtally/domain/shifts/rules';
+import { isSameDay } from 'date-fns/isSameDay';
 import { eq } from 'drizzle-orm';
 
 import { findRecord, listRecords } from '@/db/records';
@@ -55,10 +56,13 @@ export async function updateShift(writer: Writer, id: string, fields: Partial<Fi
   const shift = await writer.update('shift', id, fields);
   const previousIncomeDate = previous && getShiftIncomeDate(previous, writer.now);
   for (const transaction of await listRecords(writer.tx, 'transaction', eq(transactions.shiftId, id))) {
-    await writer.updateDerived('transaction', transaction.id, {
+    const changes = {
       vehicleId: transaction.vehicleId === previous?.vehicleId ? shift.vehicleId : transaction.vehicleId,
       date: transaction.date === previousIncomeDate ? getShiftIncomeDate(shift, writer.now) : transaction.date,
-    });
+    };
+    // Moving money to another day changes totals, so it counts as the user's own edit.
+    if (isSameDay(changes.date, transaction.date)) await writer.updateDerived('transaction', transaction.id, changes);
+    else await writer.update('transaction', transaction.id, changes);
   }
 }
 
