@@ -93,6 +93,10 @@ export function isMoneyMeasure(measure: Measure): boolean {
   return MONEY_MEASURES.some((candidate) => candidate === measure);
 }
 
+export function isEarningsMeasure(measure: Measure): boolean {
+  return measure === 'income' || measure === 'net';
+}
+
 export function isExpenseMeasure(measure: Measure): boolean {
   return measure === 'expense' || measure === 'expenseCount' || measure === 'largestExpense';
 }

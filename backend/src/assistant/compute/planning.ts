@@ -12,7 +12,10 @@ import type { BudgetSpending, GoalSums } from '../summary/planning-summary';
 export type LimitResult = BudgetSpending & LimitUsage;
 export type GoalResult = GoalProgress & Pick<GoalSums, 'addedMinor'>;
 
-/** Returns the limits on the named categories, most used first; only those of `query.kind` if there are any. */
+/**
+ * Returns the limits on the named categories; only those of `query.kind` if there are any. The most used comes
+ * first, after the overall limit when `query.isOverallFirst` is set.
+ */
 export function computeLimits(query: QueryOf<'limits'>, spending: BudgetSpending[], today: Date): LimitResult[] {
   const getPriority = ({ budget }: BudgetSpending): number =>
     Number(query.isOverallFirst && budget.categoryId === null);

@@ -62,10 +62,7 @@ function listSpellings(name: string): string[] {
   return [phrase, otherNumber, phrase.replaceAll(' ', ''), splitPhrase, ...regionalPhrases];
 }
 
-function indexPhrases<Item extends NamedRecord>(
-  records: Item[],
-  listPhrases: (record: Item) => string[],
-): Map<string, NamedIds> {
+function indexPhrases(records: NamedRecord[], listPhrases: (record: NamedRecord) => string[]): Map<string, NamedIds> {
   const index = new Map<string, NamedIds>();
   for (const record of records) {
     const item = { name: record.name, ids: [record.id] };
@@ -78,10 +75,7 @@ function indexPhrases<Item extends NamedRecord>(
 }
 
 /** Precedence: exact name, other spelling, alias. Only an exact name may also be a keyword. */
-function indexRecords<Item extends NamedRecord>(
-  records: Item[],
-  listAliases: (record: Item) => string[],
-): Map<string, NamedIds> {
+function indexRecords(records: NamedRecord[], listAliases: (record: NamedRecord) => string[]): Map<string, NamedIds> {
   const variants = [...indexPhrases(records, listAliases), ...indexPhrases(records, ({ name }) => listSpellings(name))];
   return new Map([
     ...variants.filter(([phrase]) => !LEXICON.has(phrase) || LEXICON.get(phrase)?.error !== undefined),
@@ -91,16 +85,17 @@ function indexRecords<Item extends NamedRecord>(
 
 /** Synonyms denote the categories named by one of them, else those whose name contains one. */
 function indexCategories(categories: UserNames['categories']): Map<string, NamedIds> {
+  const normalizedCategories = categories.map(({ id, name }) => ({ id, text: normalizeText(name) }));
   const synonymGroups = CATEGORY_SYNONYMS.map((phraseList) => {
     const phrases = expandPhraseList(phraseList);
     const candidateLists = [
-      categories.filter(({ name }) => phrases.includes(normalizeText(name))),
-      categories.filter(({ name }) => phrases.some((phrase) => ` ${normalizeText(name)} `.includes(` ${phrase} `))),
+      normalizedCategories.filter(({ text }) => phrases.includes(text)),
+      normalizedCategories.filter(({ text }) => phrases.some((phrase) => ` ${text} `.includes(` ${phrase} `))),
     ];
     return { phrases, targets: candidateLists.find((candidates) => candidates.length > 0) ?? [] };
   });
   return indexRecords(categories, (category) =>
-    synonymGroups.flatMap(({ phrases, targets }) => (targets.includes(category) ? phrases : [])),
+    synonymGroups.flatMap(({ phrases, targets }) => (targets.some(({ id }) => id === category.id) ? phrases : [])),
   );
 }
 

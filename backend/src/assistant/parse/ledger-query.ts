@@ -2,6 +2,7 @@ import { type Extreme, hasMarker, hasType, listValues, removeDuplicates, type To
 import { getRelativePeriod } from '../periods/date-ranges';
 import {
   type Dimension,
+  isEarningsMeasure,
   isExpenseMeasure,
   isMoneyMeasure,
   type Metric,
@@ -58,7 +59,7 @@ function parseGroupedQuery(tokens: Token[], selection: Selection, dimension: Dim
   const judgmentIndex = tokens.findIndex(({ superlative }) => superlative === 'best' || superlative === 'worst');
   const namesMeasureFirst =
     judgmentIndex > 0 && hasType(tokens.slice(0, judgmentIndex), 'measure', 'verb', 'category', 'unit');
-  const isAboutEarnings = metrics.every(({ measure }) => measure === 'income' || measure === 'net');
+  const isAboutEarnings = metrics.every(({ measure }) => isEarningsMeasure(measure));
   assertSupported(isByName || !namesMeasureFirst || isAboutEarnings);
   const rankings = metrics.flatMap((metric) =>
     extremes.map((extreme) => ({ metric, order: resolveOrder(extreme, metric) })),

@@ -1,5 +1,5 @@
 import { hasType, type Token } from '../lexicon/tokens';
-import { dependsOnShifts, type Metric } from '../query';
+import { dependsOnShifts, isEarningsMeasure, type Metric } from '../query';
 import { assertSupported } from '../question-error';
 import { parseMetrics } from './metrics';
 
@@ -7,7 +7,7 @@ const EXCLUSIVE_WORD_PATTERN = /\b(?:only|alone|both|just(?! ?eat))\b/i;
 const RANKED_PERIOD_PATTERN = /\b(?:on|in|during|for) my (?:(?!last)\w+st|top) (?:day|week|month|shift)\b/i;
 
 function isEarningsTotal({ measure, per }: Metric): boolean {
-  return per === null && (measure === 'income' || measure === 'net');
+  return per === null && isEarningsMeasure(measure);
 }
 
 /** Rejects the qualifiers that are fillers in most questions, but change the meaning of this one. */

@@ -1,5 +1,8 @@
+import { WEEKDAY_NAMES } from '../periods/calendar-words';
+import { applyReplacements } from '../text/normalize';
+
 const AVERAGE_WORD = '(?:average|typical|typically|normal|normally|usual|usually)';
-const WEEKDAY_NAME = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
+const WEEKDAY_NAME = WEEKDAY_NAMES.join('|').toLowerCase();
 
 const REWRITES: [RegExp, string][] = [
   [/\bhow many money\b/, 'how much money'],
@@ -13,5 +16,5 @@ const REWRITES: [RegExp, string][] = [
 
 /** Replaces the phrases whose meaning depends on other words of the question with unambiguous ones. */
 export function rewritePhrases(text: string): string {
-  return REWRITES.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
+  return applyReplacements(text, REWRITES);
 }

@@ -1,3 +1,4 @@
+import { applyReplacements } from '../text/normalize';
 import { DAY, MONTH, WEEKDAY, YEAR } from './calendar-words';
 
 const SPAN_WORD = '(?:to|and|until|through)';
@@ -49,5 +50,5 @@ const EXPANSIONS: [RegExp, string][] = [
 
 /** Repeats the words that two dates share, so that each can be resolved alone. */
 export function expandDateEllipses(text: string): string {
-  return EXPANSIONS.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
+  return applyReplacements(text, EXPANSIONS);
 }

@@ -1,6 +1,5 @@
 const MONTH_PREFIX = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)';
 
-/** Applied in order. */
 const REPLACEMENTS: [RegExp, string][] = [
   [/\p{M}/gu, ''],
   [/[’‘`]/g, "'"],
@@ -24,10 +23,12 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/^[ ,]+|[ ,]+$/g, ''],
 ];
 
+/** Applies `replacements` in order. */
+export function applyReplacements(text: string, replacements: [RegExp, string][]): string {
+  return replacements.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
+}
+
 /** Returns lowercase words separated by single spaces. A comma is a word that marks a clause boundary. */
 export function normalizeText(text: string): string {
-  return REPLACEMENTS.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text.normalize('NFKD').toLowerCase(),
-  );
+  return applyReplacements(text.normalize('NFKD').toLowerCase(), REPLACEMENTS);
 }
