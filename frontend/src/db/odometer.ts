@@ -19,11 +19,11 @@ export interface LatestReading {
  * Finds, in `unit`, the latest dated reading on the vehicle, its shifts or its
  * maintenance records. A null `vehicle` covers the shifts that have no vehicle.
  */
-export async function findLatestReading(
+async function findDatedReading(
   db: Database,
   vehicle: Vehicle | null,
   unit: DistanceUnit,
-): Promise<LatestReading | null> {
+): Promise<{ reading: number; readAt: string } | null> {
   const vehicleId = vehicle?.id ?? null;
   const vehicleUnit = vehicle?.odometerUnit ?? unit;
   const [latest] = await db.values<[number, DistanceUnit, string]>(sql`
@@ -40,12 +40,22 @@ export async function findLatestReading(
   if (latest === undefined) return null;
 
   const [reading, readingUnit, readAt] = latest;
+  return { reading: convertFromMeters(convertToMeters(reading, readingUnit), unit), readAt };
+}
+
+export async function findLatestReading(
+  db: Database,
+  vehicle: Vehicle | null,
+  unit: DistanceUnit,
+): Promise<LatestReading | null> {
+  const latest = await findDatedReading(db, vehicle, unit);
+  if (latest === null) return null;
+
+  const { reading, readAt } = latest;
+  const vehicleId = vehicle?.id ?? null;
   const laterShifts = await db.values(sql`select 1 from ${shifts}
     where ${shifts.vehicleId} is ${vehicleId} and ${shifts.deletedAt} is null and ${shifts.endAt} > ${readAt} limit 1`);
-  return {
-    reading: convertFromMeters(convertToMeters(reading, readingUnit), unit),
-    isOutdated: laterShifts.length > 0,
-  };
+  return { reading, isOutdated: laterShifts.length > 0 };
 }
 
 export async function getCurrentOdometer(

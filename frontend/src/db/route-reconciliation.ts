@@ -1,8 +1,8 @@
-import { decodePath, measurePathM } from '@roadtally/domain/routes/geometry';
+import { decodePath } from '@roadtally/domain/routes/geometry';
 import { and, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
 
 import type { Database } from './database';
-import { finishRecordingIfEnded } from './route-recording';
+import { finishRecordingIfEnded, updateGpsDistance } from './route-recording';
 import { shiftRoutes, shifts } from './schema/shifts';
 import type { Writer } from './writer';
 
@@ -27,7 +27,7 @@ async function restoreOverwrittenDistances(writer: Writer): Promise<void> {
   const conditions = [isNull(shifts.deletedAt), eq(shifts.status, 'closed'), eq(shifts.pointCount, 0)];
   for (const { id, polyline } of await listRoutes(writer.tx, ...conditions)) {
     const path = decodePath(polyline);
-    await writer.updateDerived('shift', id, { gpsDistanceM: Math.round(measurePathM(path)), pointCount: path.length });
+    await updateGpsDistance(writer, id, path);
   }
 }
 

@@ -1,6 +1,6 @@
 import type { Shift } from '@roadtally/domain/records/shifts';
 import { type Fix, isFixInShift } from '@roadtally/domain/routes/fixes';
-import { encodePath, measurePathM } from '@roadtally/domain/routes/geometry';
+import { type Coordinate, encodePath, measurePathM } from '@roadtally/domain/routes/geometry';
 import { reduceRoute, type RouteState } from '@roadtally/domain/routes/reducer';
 import { isOpenGpsShift } from '@roadtally/domain/shifts/rules';
 import { and, eq, gte, lte, sql } from 'drizzle-orm';
@@ -40,6 +40,13 @@ export async function recordFixes(writer: Writer, fixes: Fix[]): Promise<boolean
   return true;
 }
 
+export async function updateGpsDistance(writer: Writer, shiftId: string, path: Coordinate[]): Promise<void> {
+  await writer.updateDerived('shift', shiftId, {
+    gpsDistanceM: Math.round(measurePathM(path)),
+    pointCount: path.length,
+  });
+}
+
 /** Points after the shift's end are left out: it may have been ended late, or on another phone. */
 async function saveRoute(writer: Writer, { id, endAt }: Shift): Promise<void> {
   const path = await writer.tx
@@ -48,7 +55,7 @@ async function saveRoute(writer: Writer, { id, endAt }: Shift): Promise<void> {
     .where(and(eq(routePoints.shiftId, id), endAt === null ? undefined : lte(routePoints.t, Date.parse(endAt))))
     .orderBy(routePoints.t);
   if (path.length === 0) return;
-  await writer.updateDerived('shift', id, { gpsDistanceM: Math.round(measurePathM(path)), pointCount: path.length });
+  await updateGpsDistance(writer, id, path);
   await writer.save('shiftRoute', id, { polyline: encodePath(path) });
 }
 

@@ -56,10 +56,10 @@ async function applyRemoteRecords(writer: Writer, entity: Entity, remoteRecords:
 /** A page and its cursor commit together, so an interrupted pull resumes without a gap. */
 async function applyPage(writer: Writer, page: PullResponse): Promise<void> {
   for (const [entity, records] of groupByEntity(page.changes)) await applyRemoteRecords(writer, entity, records);
-  if (!page.hasMore && (writer.changedTopics.size > 0 || (await hasPendingPages.read(writer.tx))))
-    await repairLinks(writer);
+  const hadPendingPages = await hasPendingPages.read(writer.tx);
+  if (!page.hasMore && (writer.changedTopics.size > 0 || hadPendingPages)) await repairLinks(writer);
   await pullCursor.write(writer, page.cursor);
-  if (page.hasMore !== (await hasPendingPages.read(writer.tx))) await hasPendingPages.write(writer, page.hasMore);
+  if (page.hasMore !== hadPendingPages) await hasPendingPages.write(writer, page.hasMore);
   await serverCheckpoint.write(writer, page.checkpoint);
   if (!page.hasMore && !(await hasCompletedFirstPull.read(writer.tx))) await hasCompletedFirstPull.write(writer, true);
 }

@@ -15,9 +15,7 @@ type Upload = typeof uploads.$inferSelect;
 const PERMANENT_ERROR_CODES = new Set(['too_large', 'unsupported_file']);
 
 async function completeUpload(writer: Writer, { entity, id }: Upload, storageKey: string | null): Promise<void> {
-  if (entity === 'attachment' && storageKey !== null && (await findRecord(writer.tx, entity, id)) !== null) {
-    await writer.updateDerived(entity, id, { storageKey });
-  }
+  if (entity === 'attachment' && storageKey !== null) await writer.updateDerived(entity, id, { storageKey });
   await writer.tx.delete(uploads).where(eq(uploads.id, id));
   writer.markChanged('upload');
 }

@@ -41,8 +41,8 @@ export function LimitImpactLine({ transactionId, amount, categoryId, date }: Lim
     keepsPreviousData: true,
   });
   const parsedAmount = parseAmount(amount, format);
-  const amountMinor = parsedAmount.ok ? parsedAmount.value : null;
-  const impacts = listLimitImpacts(baselines.data ?? [], categoryId, amountMinor ?? 0);
+  const amountMinor = parsedAmount.ok ? parsedAmount.value : 0;
+  const impacts = listLimitImpacts(baselines.data ?? [], categoryId, amountMinor);
   if (impacts.length === 0) return null;
 
   function describeImpact(impact: LimitImpact): string {
